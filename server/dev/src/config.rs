@@ -1,0 +1,39 @@
+use std::net::SocketAddr;
+use std::path::PathBuf;
+
+use eavemark_server::config::Config;
+
+/// Returns settings that need no account with any service.
+pub fn create_dev_config(
+    database_url: String,
+    http_address: SocketAddr,
+    storage_directory: PathBuf,
+) -> anyhow::Result<Config> {
+    Ok(Config {
+        database_url,
+        database_pool_size: 20,
+        http_address,
+        public_url: format!("http://{http_address}").parse()?,
+        trust_proxy_headers: false,
+        secret_key: "development".to_owned(),
+        storage_directory,
+        s3_bucket: None,
+        parser_path: find_parser_path()?,
+        mail_from: "Eavemark <hello@eavemark.example>".parse()?,
+        inbound_mail_domain: "in.eavemark.example".to_owned(),
+    })
+}
+
+/// Returns `PARSER_PATH`, or else the `parse-document` that Cargo built with this executable.
+fn find_parser_path() -> std::io::Result<PathBuf> {
+    if let Some(path) = std::env::var_os("PARSER_PATH") {
+        return Ok(path.into());
+    }
+    let mut directory = std::env::current_exe()?;
+    directory.pop();
+    // Test executables are one level below the binaries.
+    if directory.ends_with("deps") {
+        directory.pop();
+    }
+    Ok(directory.join("parse-document"))
+}

@@ -1,0 +1,9 @@
+//! Development tooling: the stand-ins, demo data and control routes that the production binary
+//! must not contain. The API tests use the same stand-ins.
+
+pub mod api_client;
+pub mod config;
+pub mod demo;
+pub mod fakes;
+pub mod routes;
+pub mod samples;

@@ -1,0 +1,65 @@
+use std::net::{IpAddr, SocketAddr};
+
+use anyhow::Context;
+use clap::Parser;
+use eavemark_dev::config::create_dev_config;
+use eavemark_dev::demo::seed_demo_account;
+use eavemark_dev::fakes::Fakes;
+use eavemark_dev::routes;
+use eavemark_server::startup::Application;
+use eavemark_server::telemetry::initialize_logging;
+use sqlx::Postgres;
+use sqlx::migrate::MigrateDatabase;
+
+/// Runs the server with stand-ins, the demo account and the `/dev` routes.
+#[derive(Parser)]
+struct Arguments {
+    /// The database is created if it does not exist.
+    #[arg(long, env, hide_env_values = true)]
+    database_url: String,
+    /// The `/dev` routes sign anyone in, so keep this off untrusted networks.
+    #[arg(long, env, default_value = "127.0.0.1")]
+    api_host: IpAddr,
+    #[arg(long, env, default_value_t = 8080)]
+    api_port: u16,
+    /// Drop the database first.
+    #[arg(long)]
+    reset_database: bool,
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    let arguments = Arguments::parse();
+    initialize_logging("warn");
+    prepare_database(&arguments).await.context(
+        "PostgreSQL is unreachable at DATABASE_URL. Start it, or set DATABASE_URL to its address",
+    )?;
+
+    let http_address = SocketAddr::new(arguments.api_host, arguments.api_port);
+    let config = create_dev_config(arguments.database_url, http_address, "data/files".into())?;
+    let fakes = Fakes::default();
+    let route_fakes = fakes.clone();
+    let application = Application::build(config, fakes.to_adapters(), move |config| {
+        routes::configure(config, &route_fakes)
+    })
+    .await?;
+
+    let state = application.state.clone();
+    let seed_and_announce = async {
+        seed_demo_account(&state, &fakes).await?;
+        println!("API ready at {}", state.config.public_url);
+        Ok(())
+    };
+    tokio::try_join!(application.run(), seed_and_announce)?;
+    Ok(())
+}
+
+async fn prepare_database(arguments: &Arguments) -> sqlx::Result<()> {
+    if arguments.reset_database {
+        Postgres::drop_database(&arguments.database_url).await?;
+    }
+    if !Postgres::database_exists(&arguments.database_url).await? {
+        Postgres::create_database(&arguments.database_url).await?;
+    }
+    Ok(())
+}

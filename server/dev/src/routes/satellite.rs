@@ -1,0 +1,1 @@
+pub fn configure(_config: &mut actix_web::web::ServiceConfig) {}

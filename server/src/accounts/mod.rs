@@ -1,0 +1,10 @@
+//! The contractor's account and settings.
+
+mod model;
+mod queries;
+mod routes;
+mod service;
+
+pub use model::User;
+pub use queries::{add_credits, find_or_create_user, get_user, lock_user};
+pub use routes::configure;

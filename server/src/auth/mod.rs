@@ -1,0 +1,12 @@
+//! Sign-in by emailed code, and sessions.
+
+mod extractor;
+mod jobs;
+mod queries;
+mod routes;
+mod service;
+
+pub use extractor::AuthenticatedUser;
+pub use jobs::register_jobs;
+pub use routes::configure;
+pub use service::{Session, create_session};

@@ -1,0 +1,16 @@
+//! Claims, their list and their status.
+
+mod extractors;
+mod inbound_email;
+mod model;
+mod queries;
+mod routes;
+mod service;
+mod status;
+
+pub use extractors::{ClaimPath, OpenedClaim, OwnedClaim};
+pub use model::Claim;
+pub use queries::{find_claim, is_claim_opened, lock_claim};
+pub use routes::configure;
+pub use service::transition_claim;
+pub use status::{ClaimEvent, ClaimStatus, Outcome};

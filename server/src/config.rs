@@ -1,0 +1,44 @@
+//! The server's settings. Each is a command-line option and an environment variable.
+
+use std::net::SocketAddr;
+use std::path::PathBuf;
+
+use lettre::message::Mailbox;
+use url::Url;
+
+#[derive(Clone, clap::Parser)]
+pub struct Config {
+    #[arg(long, env, hide_env_values = true)]
+    pub database_url: String,
+    #[arg(long, env, default_value_t = 20)]
+    pub database_pool_size: u32,
+    #[arg(long, env, default_value = "0.0.0.0:8080")]
+    pub http_address: SocketAddr,
+    /// The address at which phones and browsers reach this server.
+    #[arg(long, env)]
+    pub public_url: Url,
+    /// Read the client's IP address from `Forwarded` or `X-Forwarded-For`. Set it only behind a
+    /// proxy that overwrites those headers.
+    #[arg(long, env)]
+    pub trust_proxy_headers: bool,
+    /// The key of the sign-in code hashes.
+    #[arg(long, env, hide_env_values = true)]
+    pub secret_key: String,
+
+    /// Holds the files unless `S3_BUCKET` is set.
+    #[arg(long, env, default_value = "data/files")]
+    pub storage_directory: PathBuf,
+    /// Keys, region and endpoint come from the standard `AWS_*` variables.
+    #[arg(long, env)]
+    pub s3_bucket: Option<String>,
+    /// The `parse-document` executable: a path, or a name to find in `PATH`.
+    #[arg(long, env, default_value = "parse-document")]
+    pub parser_path: PathBuf,
+
+    /// The sender of sign-in codes and notices.
+    #[arg(long, env)]
+    pub mail_from: Mailbox,
+    /// The domain of the claims' email addresses.
+    #[arg(long, env)]
+    pub inbound_mail_domain: String,
+}

@@ -1,0 +1,61 @@
+use serde::Serialize;
+use sqlx::{PgExecutor, Result, query, query_as};
+use time::OffsetDateTime;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::FileType;
+
+#[derive(Serialize, ToSchema)]
+pub struct StoredFile {
+    pub id: Uuid,
+    /// For display only.
+    #[schema(required)]
+    pub name: Option<String>,
+    pub file_type: FileType,
+    pub size_bytes: i32,
+    #[serde(skip)]
+    pub sha256: Vec<u8>,
+}
+
+pub async fn insert_file(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    file: &StoredFile,
+    now: OffsetDateTime,
+) -> Result<()> {
+    query!(
+        "insert into files (id, user_id, name, file_type, size_bytes, sha256, created_at)
+         values ($1, $2, $3, $4, $5, $6, $7)",
+        file.id,
+        user_id,
+        file.name,
+        file.file_type,
+        file.size_bytes,
+        file.sha256,
+        now,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn find_file(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    file_id: Uuid,
+) -> Result<Option<StoredFile>> {
+    query_as!(
+        StoredFile,
+        "select id, name, file_type, size_bytes, sha256 from files where id = $1 and user_id = $2",
+        file_id,
+        user_id,
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+pub async fn delete_files(executor: impl PgExecutor<'_>, file_ids: &[Uuid]) -> Result<()> {
+    query!("delete from files where id = any($1)", file_ids).execute(executor).await?;
+    Ok(())
+}

@@ -1,0 +1,3 @@
+pub fn register_jobs(options: graphile_worker::WorkerOptions) -> graphile_worker::WorkerOptions {
+    options
+}

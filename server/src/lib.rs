@@ -1,0 +1,36 @@
+//! The Eavemark server: HTTP API, jobs and inbound mail. One module per feature.
+
+pub mod accounts;
+pub mod adapters;
+pub mod addresses;
+pub mod analysis;
+pub mod auth;
+pub mod claims;
+pub mod client_links;
+pub mod collections;
+pub mod comparisons;
+pub mod config;
+pub mod counter_pdf;
+pub mod counters;
+pub mod credits;
+pub mod documents;
+pub mod error;
+pub mod files;
+pub mod health;
+pub mod http;
+pub mod i18n;
+pub mod inbound_mail;
+pub mod jobs;
+pub mod notice;
+pub mod openapi;
+pub mod photos;
+pub mod prices;
+pub mod reminders;
+pub mod revisions;
+pub mod roof_profiles;
+pub mod startup;
+pub mod state;
+pub mod telemetry;
+pub mod timeline;
+pub mod token;
+pub mod validation;

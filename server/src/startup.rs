@@ -1,0 +1,82 @@
+//! Startup and shutdown, shared by the production and the development entry points.
+
+use std::net::TcpListener;
+use std::time::Duration;
+
+use actix_web::dev::Server;
+use actix_web::web::ServiceConfig;
+use anyhow::Context;
+use sqlx::PgPool;
+use sqlx::postgres::PgPoolOptions;
+use tokio::signal::unix::{SignalKind, signal};
+use tokio_util::sync::CancellationToken;
+
+use crate::adapters::Adapters;
+use crate::config::Config;
+use crate::http::create_http_server;
+use crate::jobs::{create_queue_client, run_workers};
+use crate::state::AppState;
+
+/// Shorter than the app's 20 s request timeout, so that a database outage yields a response.
+const DATABASE_TIMEOUT: Duration = Duration::from_secs(10);
+
+pub struct Application {
+    pub state: AppState,
+    http_server: Server,
+}
+
+impl Application {
+    /// Migrates the database and binds the listeners.
+    pub async fn build(
+        config: Config,
+        adapters: Adapters,
+        configure_extra_routes: impl Fn(&mut ServiceConfig) + Clone + Send + 'static,
+    ) -> anyhow::Result<Self> {
+        let pool = connect_database(&config.database_url, config.database_pool_size).await?;
+        let listener = TcpListener::bind(config.http_address)
+            .with_context(|| format!("cannot bind HTTP_ADDRESS={}", config.http_address))?;
+        let state = AppState::new(config, pool, adapters)?;
+        let http_server = create_http_server(state.clone(), listener, configure_extra_routes)?;
+        Ok(Self { state, http_server })
+    }
+
+    /// Serves until SIGINT or SIGTERM, then finishes the running jobs and requests.
+    pub async fn run(self) -> anyhow::Result<()> {
+        let http_handle = self.http_server.handle();
+        let http_task = tokio::spawn(self.http_server);
+        let shutdown = listen_for_shutdown()?;
+        run_workers(&self.state, &shutdown).await;
+        // Actix stops last: the pooled connections that its threads opened end with them.
+        http_handle.stop(true).await;
+        Ok(http_task.await??)
+    }
+}
+
+/// Connects and applies the pending migrations.
+pub async fn connect_database(database_url: &str, pool_size: u32) -> anyhow::Result<PgPool> {
+    let pool = PgPoolOptions::new()
+        .max_connections(pool_size)
+        .acquire_timeout(DATABASE_TIMEOUT)
+        .connect(database_url)
+        .await
+        .context("cannot connect to PostgreSQL at DATABASE_URL")?;
+    sqlx::migrate!().run(&pool).await?;
+    create_queue_client(&pool).migrate().await?;
+    Ok(pool)
+}
+
+fn listen_for_shutdown() -> std::io::Result<CancellationToken> {
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    let shutdown = CancellationToken::new();
+    let trigger = shutdown.clone();
+    tokio::spawn(async move {
+        tokio::select! {
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+        tracing::info!("shutdown requested");
+        trigger.cancel();
+    });
+    Ok(shutdown)
+}

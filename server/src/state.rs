@@ -1,0 +1,38 @@
+use std::fmt;
+use std::sync::Arc;
+
+use object_store::ObjectStore;
+use sqlx::PgPool;
+
+use crate::adapters::{Adapters, Clock, Mailer};
+use crate::config::Config;
+use crate::files;
+
+/// What handlers and jobs share.
+#[derive(Clone)]
+pub struct AppState {
+    pub config: Arc<Config>,
+    pub pool: PgPool,
+    pub object_store: Arc<dyn ObjectStore>,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+}
+
+impl AppState {
+    pub fn new(config: Config, pool: PgPool, adapters: Adapters) -> anyhow::Result<Self> {
+        Ok(Self {
+            object_store: files::create_object_store(&config)?,
+            config: Arc::new(config),
+            pool,
+            clock: adapters.clock,
+            mailer: adapters.mailer,
+        })
+    }
+}
+
+/// The job queue requires `Debug`. The fields are omitted because `config` holds secrets.
+impl fmt::Debug for AppState {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        formatter.debug_struct("AppState").finish_non_exhaustive()
+    }
+}
