@@ -1,7 +1,19 @@
 //! Parses positioned words into an [`Estimate`] or a [`MeasurementReport`]. Performs no I/O.
 
+mod action;
+mod cover;
+mod document;
+mod layout;
 mod model;
+mod number;
 mod page;
+mod reconciliation;
+mod report;
+mod summary;
+mod table;
+mod text;
 
+pub use action::parse_line_action;
+pub use document::parse_document;
 pub use model::*;
 pub use page::{Page, TextSource, Word};

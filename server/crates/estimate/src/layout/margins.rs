@@ -1,0 +1,59 @@
+//! Removes the page headers and footers that interrupt a table.
+
+use std::collections::HashMap;
+
+use super::{PageRows, Row, iterate_rows};
+use crate::text::{is_digits, to_key};
+
+/// Fractions of the page height.
+const HEADER_BOTTOM: f32 = 0.2;
+const FOOTER_TOP: f32 = 0.85;
+
+/// Removes each page's number, and the leading and trailing rows that are printed at the same
+/// height on `min_page_count` pages. Rows for which `is_content` holds are kept.
+pub fn remove_margin_rows(
+    pages: &mut [PageRows],
+    min_page_count: usize,
+    is_content: fn(&Row) -> bool,
+) {
+    let mut baselines_by_key: HashMap<String, Vec<f32>> = HashMap::new();
+    for row in iterate_rows(pages) {
+        baselines_by_key.entry(row.key.clone()).or_default().push(row.baseline);
+    }
+    let is_margin_row = |row: &&Row| {
+        let is_level = |baseline: &&f32| (**baseline - row.baseline).abs() < row.font_size;
+        let repeat_count = baselines_by_key[&row.key].iter().filter(is_level).count();
+        row.words[0].text == "CONTINUED"
+            || (repeat_count >= min_page_count && row.count_amounts() == 0)
+    };
+    for page in pages {
+        if let Some(index) = find_page_number_row(page) {
+            let end_index =
+                if is_in_footer(&page.rows[index], page) { page.rows.len() } else { index + 1 };
+            page.rows.drain(index..end_index);
+        }
+        let footer_rows = page.rows.iter().rev().take_while(|row| is_in_footer(row, page));
+        let footer_start = page.rows.len() - footer_rows.take_while(is_margin_row).count();
+        let body = page.rows.iter().take_while(is_margin_row).count()..footer_start;
+        page.rows = std::mem::take(&mut page.rows)
+            .into_iter()
+            .enumerate()
+            .filter(|(index, row)| body.contains(index) || is_content(row))
+            .map(|(_, row)| row)
+            .collect();
+    }
+}
+
+/// Finds the header or footer row that has a cell such as `Page: 3` or `Page 3 of 6`.
+pub fn find_page_number_row(page: &PageRows) -> Option<usize> {
+    page.rows.iter().rposition(|row| {
+        (is_in_footer(row, page) || row.baseline < HEADER_BOTTOM * page.page.height)
+            && row.split_cells().any(|cell| {
+                matches!(cell, [label, number, ..] if to_key(&label.text) == "page" && is_digits(&number.text))
+            })
+    })
+}
+
+fn is_in_footer(row: &Row, page: &PageRows) -> bool {
+    row.baseline > FOOTER_TOP * page.page.height
+}

@@ -1,0 +1,10 @@
+//! Page geometry: rows, cells, and the text that is not part of the document's content.
+
+mod guide;
+mod margins;
+mod row;
+mod tokens;
+
+pub use guide::remove_guide_pages;
+pub use margins::remove_margin_rows;
+pub use row::{PageRows, Row, Span, find_median, group_rows, iterate_rows};

@@ -1,0 +1,93 @@
+//! Reads the item tables: lines, notes, sections, roof blocks and printed totals.
+
+mod amounts;
+mod header;
+mod item;
+mod quantity;
+mod reader;
+mod roof;
+mod sections;
+mod totals;
+
+use std::cmp::Reverse;
+use std::collections::HashSet;
+
+use rust_decimal::Decimal;
+
+use crate::layout::{PageRows, find_median, group_rows, remove_margin_rows};
+use crate::reconciliation::resolve_deferred_lines;
+pub use header::find_headers;
+use header::is_header_row;
+use reader::TableReader;
+pub use sections::Section;
+
+/// Sketch labels are 6 points high beside tables of 9 or 10 points.
+const MIN_TEXT_TO_HEADER_SIZE_RATIO: f32 = 0.72;
+
+/// The sections up to one grand total.
+pub struct ItemTable {
+    pub sections: Vec<Section>,
+    pub total: Option<Decimal>,
+}
+
+impl ItemTable {
+    fn collect_line_numbers(&self) -> HashSet<&str> {
+        let lines = self.sections.iter().flat_map(|section| &section.lines);
+        lines.map(|line| line.line_no.as_str()).filter(|number| !number.is_empty()).collect()
+    }
+
+    /// An invoice has the same columns, but neither line numbers nor section totals.
+    fn is_estimate(&self) -> bool {
+        !self.collect_line_numbers().is_empty()
+            || self
+                .sections
+                .iter()
+                .any(|section| section.total.is_some() && !section.lines.is_empty())
+    }
+}
+
+/// Returns `None` when the document has no estimate lines.
+pub fn read_item_table(pages: &[PageRows]) -> Option<ItemTable> {
+    let header_font_sizes: Vec<f32> = pages
+        .iter()
+        .filter_map(|page| find_headers(&page.rows).first().map(|(_, header)| header.font_size))
+        .collect();
+    let min_font_size =
+        find_median(header_font_sizes.iter().copied())? * MIN_TEXT_TO_HEADER_SIZE_RATIO;
+    let mut pages: Vec<PageRows> =
+        pages.iter().map(|page| group_rows(page.page, page.number, min_font_size)).collect();
+    remove_margin_rows(&mut pages, header_font_sizes.len().div_ceil(2).max(2), is_header_row);
+
+    let mut reader = TableReader::default();
+    for page in &pages {
+        reader.read_page(&page.rows);
+    }
+    let mut table = merge_tables(reader.finish())?;
+    sections::make_paths_unique(&mut table.sections);
+    table.sections.iter_mut().for_each(resolve_deferred_lines);
+    Some(table)
+}
+
+/// Tables with distinct line numbers are the coverages of one estimate. A table that repeats the
+/// numbers of a longer one is a sample, a recap or another version.
+fn merge_tables(tables: Vec<ItemTable>) -> Option<ItemTable> {
+    let mut tables: Vec<_> =
+        tables.into_iter().filter(ItemTable::is_estimate).enumerate().collect();
+    tables.sort_by_key(|(_, table)| Reverse(table.collect_line_numbers().len()));
+    let mut selected: Vec<(usize, ItemTable)> = Vec::new();
+    for (index, table) in tables {
+        let numbers = table.collect_line_numbers();
+        let is_distinct = |other: &ItemTable| {
+            !numbers.is_empty() && numbers.is_disjoint(&other.collect_line_numbers())
+        };
+        if selected.iter().all(|(_, other)| is_distinct(other)) {
+            selected.push((index, table));
+        }
+    }
+    selected.sort_by_key(|&(index, _)| index);
+    selected.into_iter().map(|(_, table)| table).reduce(|mut merged, table| {
+        merged.sections.extend(table.sections);
+        merged.total = merged.total.zip(table.total).map(|(first, second)| first + second);
+        merged
+    })
+}

@@ -1,0 +1,99 @@
+//! Recognizes the row of an item that holds its quantity, unit and amounts.
+
+use rust_decimal::Decimal;
+
+use super::amounts::{LineAmounts, assign_amounts, collect_amounts};
+use super::header::Header;
+use crate::Word;
+use crate::layout::{Row, Span};
+use crate::number::{parse_amount, parse_number};
+
+const MAX_QUANTITY_OFFSET_EM: f32 = 5.0;
+const MAX_UNIT_LENGTH: usize = 5;
+
+pub struct QuantityRow<'a> {
+    pub row: &'a Row,
+    /// The words before the quantity: a description, a formula or nothing.
+    pub leading_words: &'a [Word],
+    /// The quantity and the words after it.
+    pub trailing_words: &'a [Word],
+    pub quantity: Decimal,
+    pub unit: String,
+    pub amounts: LineAmounts,
+    /// The distance from the quantity to its title, in points.
+    column_offset: f32,
+}
+
+/// Descriptions and formulas also contain numbers with units, so the candidate whose arithmetic
+/// holds wins, and then the one nearest to the quantity column.
+pub fn parse_quantity_row<'a>(row: &'a Row, header: &Header) -> Option<QuantityRow<'a>> {
+    (0..row.words.len())
+        .filter_map(|index| parse_candidate(row, index, header))
+        .filter(|candidate| is_tabular(candidate, header))
+        .min_by(|a, b| {
+            let by_arithmetic = b.amounts.is_verified.cmp(&a.amounts.is_verified);
+            by_arithmetic.then(a.column_offset.total_cmp(&b.column_offset))
+        })
+}
+
+fn parse_candidate<'a>(row: &'a Row, index: usize, header: &Header) -> Option<QuantityRow<'a>> {
+    let (leading_words, trailing_words) = row.words.split_at(index);
+    let (quantity_word, mut cells) = trailing_words.split_first()?;
+    let quantity = parse_number(&quantity_word.text)?;
+    let column_offset = Span::from(quantity_word).measure_gap(header.quantity);
+    if column_offset > MAX_QUANTITY_OFFSET_EM * row.font_size {
+        return None;
+    }
+    // Symbility prices `22.21 (22.33)` on the figure that is rounded up to whole bundles.
+    let rounded_quantity = parse_rounded_quantity(&cells.first()?.text);
+    if rounded_quantity.is_some() {
+        cells = &cells[1..];
+    }
+    let unit = find_unit(cells, header)?;
+    let amounts =
+        assign_amounts(&collect_amounts(cells), rounded_quantity.unwrap_or(quantity), header);
+    if unit.contains(char::is_lowercase) && !amounts.is_verified {
+        return None;
+    }
+    let unit = unit.to_uppercase();
+    Some(QuantityRow { row, leading_words, trailing_words, quantity, unit, amounts, column_offset })
+}
+
+fn parse_rounded_quantity(text: &str) -> Option<Decimal> {
+    parse_number(text.strip_prefix('(')?.strip_suffix(')')?)
+}
+
+/// A `Per` column follows the price, and is blank for some lump sums.
+fn find_unit<'a>(cells: &'a [Word], header: &Header) -> Option<&'a str> {
+    let (first, others) = cells.split_first()?;
+    if !header.has_unit_column || parse_amount(&first.text).is_none() {
+        return parse_unit(first);
+    }
+    let mut before_total = others.iter().take_while(|word| word.left < header.total.left);
+    Some(before_total.find_map(parse_unit).unwrap_or_default())
+}
+
+/// Price lists define their own units, so any short code is one.
+fn parse_unit(word: &Word) -> Option<&str> {
+    let unit = word.text.split(['[', '*', '@']).next()?;
+    let is_code = unit.len() <= MAX_UNIT_LENGTH
+        && unit.starts_with(char::is_alphabetic)
+        && unit.chars().all(char::is_alphanumeric);
+    is_code.then_some(unit)
+}
+
+/// Distinguishes table cells from a sentence that mentions a quantity.
+fn is_tabular(candidate: &QuantityRow, header: &Header) -> bool {
+    let QuantityRow { row, leading_words, trailing_words, amounts, .. } = candidate;
+    let starts_cell =
+        leading_words.last().is_none_or(|word| row.is_cell_gap(word, &trailing_words[0]));
+    let has_several_cells = row.split_cells_from(leading_words.len()).count() > 1;
+    let reaches_total = trailing_words.iter().any(|word| word.right >= header.total.left);
+    if amounts.total.is_some() {
+        return reaches_total && (has_several_cells || (starts_cell && amounts.is_verified));
+    }
+    let is_formatted = header.has_unit_column || parse_amount(&trailing_words[0].text).is_some();
+    let is_alone_in_column =
+        starts_cell && trailing_words.len() == 2 && candidate.column_offset < row.font_size;
+    is_formatted && (is_alone_in_column || (has_several_cells && (starts_cell || reaches_total)))
+}

@@ -1,0 +1,47 @@
+//! Reads the sketch measurements that precede a roof's lines.
+
+use rust_decimal::Decimal;
+
+use crate::RoofBlock;
+use crate::layout::Row;
+use crate::number::parse_number;
+use crate::text::{match_key, starts_with_any, to_key};
+
+/// `rows` lie between a section's start and its first line.
+pub fn read_roof_block(rows: &[&Row]) -> Option<RoofBlock> {
+    // Area totals repeat the labels, summed over damaged and undamaged roofs.
+    let is_area_total = |row: &&Row| starts_with_any(&row.key, &["areatotals", "grandtotalareas"]);
+    let rows = rows.split(is_area_total).next()?;
+    let find = |xactimate_key: &str, symbility_keys: &[&str]| {
+        rows.iter().find_map(|row| find_value_before(row, xactimate_key)).or_else(|| {
+            let mut block = rows.iter().skip_while(|row| !row.key.contains("roofarea"));
+            block.find_map(|row| find_value_after(row, symbility_keys))
+        })
+    };
+    Some(RoofBlock {
+        section: Vec::new(),
+        squares: Some(find("numberofsquares", &["squares"])?),
+        perimeter_lf: find("totalperimeterlength", &["perimeter"]),
+        eave_lf: find("totaleavelength", &["eave", "eaves"]),
+        ridge_lf: find("totalridgelength", &["ridge", "ridges"]),
+        hip_lf: find("totalhiplength", &["hip", "hips"]),
+        valley_lf: find("totalvalleylength", &["valley", "valleys"]),
+    })
+}
+
+/// Reads `27.26 Number of Squares`.
+fn find_value_before(row: &Row, key: &str) -> Option<Decimal> {
+    if !row.key.contains(key) {
+        return None;
+    }
+    let index =
+        (1..row.words.len()).find(|&index| match_key(&row.words[index..], key).is_some())?;
+    parse_number(&row.words[index - 1].text)
+}
+
+/// Reads `Squares: 25.9 SQ`.
+fn find_value_after(row: &Row, keys: &[&str]) -> Option<Decimal> {
+    let is_label = |text: &str| text.ends_with(':') && keys.contains(&to_key(text).as_str());
+    let pair = row.words.windows(2).find(|pair| is_label(&pair[0].text))?;
+    parse_number(&pair[1].text)
+}

@@ -1,0 +1,80 @@
+//! Recognizes the rows that close a section or the whole table.
+
+use rust_decimal::Decimal;
+
+use super::amounts::{collect_amounts, find_total_index};
+use super::header::Header;
+use crate::Word;
+use crate::layout::Row;
+use crate::number::parse_amount;
+use crate::text::{join_words, match_key, to_key};
+
+pub struct TotalRow {
+    pub label: TotalLabel,
+    pub amount: Decimal,
+    /// More than 1 when the label wraps.
+    pub row_count: usize,
+}
+
+pub enum TotalLabel {
+    /// `Totals: Roof`, which ends a room's table.
+    Room(String),
+    /// `Total: Exterior`, which follows an area's own table or its last room.
+    Area(String),
+    /// `Roof - Subtotal (13 items)`, or `Subtotals` with an empty name. The table continues.
+    Subtotal(String),
+    /// `Line Item Totals:`, or a bare `Totals` or `Subtotal`.
+    Grand,
+}
+
+/// Parses the total that starts at `rows[0]`.
+pub fn parse_total_row(rows: &[Row], header: &Header, is_table_open: bool) -> Option<TotalRow> {
+    let row_count = count_label_rows(rows);
+    let rows = &rows[..row_count];
+    if !rows.iter().any(|row| row.key.contains("total")) {
+        return None;
+    }
+    let words: Vec<Word> = rows.iter().flat_map(|row| row.words.clone()).collect();
+    let amounts = collect_amounts(&words);
+    let label_words: Vec<Word> =
+        words.into_iter().filter(|word| parse_amount(&word.text).is_none()).collect();
+    let total_index = find_total_index(&amounts, header);
+    let (label, index) = if match_key(&label_words, "lineitemtotals").is_some() {
+        (TotalLabel::Grand, total_index.unwrap_or(header.markup_count))
+    } else {
+        (parse_label(&label_words, is_table_open)?, total_index?)
+    };
+    Some(TotalRow { label, amount: amounts.get(index)?.value, row_count })
+}
+
+/// The amounts are on one of the rows of a wrapped label.
+fn count_label_rows(rows: &[Row]) -> usize {
+    const MAX_WRAPPED_ROW_COUNT: usize = 3;
+    let mut has_amounts = rows[0].count_amounts() > 0;
+    let mut row_count = 1;
+    for (above, row) in rows.iter().zip(&rows[1..]).take(MAX_WRAPPED_ROW_COUNT) {
+        if !row.is_wrapped_from(above) || (has_amounts && row.count_amounts() > 0) {
+            break;
+        }
+        has_amounts |= row.count_amounts() > 0;
+        row_count += 1;
+    }
+    row_count
+}
+
+fn parse_label(words: &[Word], is_table_open: bool) -> Option<TotalLabel> {
+    let (first, name) = words.split_first()?;
+    let has_colon = first.text.ends_with(':');
+    match to_key(&first.text).as_str() {
+        "totals" if has_colon => Some(TotalLabel::Room(join_words(name))),
+        "total" if has_colon => Some(TotalLabel::Area(join_words(name))),
+        // Summaries and recaps print the remaining labels too.
+        _ if !is_table_open => None,
+        "subtotals" if name.is_empty() => Some(TotalLabel::Subtotal(String::new())),
+        "totals" | "subtotal" if name.is_empty() && !has_colon => Some(TotalLabel::Grand),
+        _ => {
+            let text = join_words(words);
+            text.rsplit_once(" - Subtotal").map(|(name, _)| TotalLabel::Subtotal(name.to_owned()))
+        }
+    }
+}
