@@ -1,0 +1,55 @@
+list = { $leading } and { $last }
+line-numbers = { $count ->
+        [one] line { $list }
+       *[other] lines { $list }
+    }
+
+quantity-SQ = { $number } SQ
+quantity-SF = { $number } SF
+quantity-LF = { $number } LF
+quantity-EA = { $number }
+
+# The first sentence of every justification.
+allowance = { $allowed_count ->
+        [0] The estimate lists no { $item } for this roof
+       *[other] The estimate allows { allowed-item } on { $allowed_lines }
+    }{ $deducted_line_count ->
+        [0] {""}
+       *[other] ; the unit price is { $gross_price } reduced by a total of { $deduction } already allowed on { $deducted_lines }, which this work replaces
+    }.
+allowed-item = { $unit ->
+        [EA] { $allowed } { $item }
+       *[other] { $allowed } of { $item }
+    }
+
+charge-side = { $side ->
+        [removal] removal
+        [installation] installation
+       *[none] removal and installation
+    }
+charge-on-other-side = It applies that charge to { $side ->
+        [removal] installation
+       *[installation] removal
+    } on { $supporting_lines }, and the same { $required } must also be { $side ->
+        [removal] torn off
+       *[installation] covered
+    }.
+
+replacement-reason = { $reason ->
+        [product_discontinued] The existing product is discontinued, so our scope replaces the whole roof.
+        [repair_test_failed] The existing roofing failed a repair test, so our scope replaces the whole roof.
+        [other_slopes_damaged] The other slopes are also damaged, so our scope replaces the whole roof.
+       *[roof_undermeasured] The roof is larger than the estimate shows, and our scope replaces all of it.
+    }
+
+trade-roofing = roofing
+trade-gutters = gutters
+trade-siding = siding
+trade-windows = windows
+trade-painting = painting
+trade-drywall = drywall
+trade-carpentry = carpentry
+trade-fencing = fencing
+trade-hvac = HVAC
+trade-electrical = electrical
+trade-solar = solar

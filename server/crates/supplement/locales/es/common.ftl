@@ -1,0 +1,64 @@
+list = { $leading } y { $last }
+line-numbers = { $count ->
+        [one] la partida { $list }
+       *[other] las partidas { $list }
+    }
+
+quantity-SQ = { $count ->
+        [one] { $number } cuadro
+       *[other] { $number } cuadros
+    }
+quantity-SF = { $count ->
+        [one] { $number } pie²
+       *[other] { $number } pies²
+    }
+quantity-LF = { $count ->
+        [one] { $number } pie lineal
+       *[other] { $number } pies lineales
+    }
+quantity-EA = { $number }
+
+# The first sentence of every justification.
+allowance = { $allowed_count ->
+        [0] El estimado no tiene una partida de { $item } para este techo
+       *[other] El estimado incluye { allowed-item } en { $allowed_lines }
+    }{ $deducted_line_count ->
+        [0] {""}
+       *[other] ; el precio unitario parte de { $gross_price } y descuenta un total de { $deduction } ya incluido en { $deducted_lines }, que este trabajo sustituye
+    }.
+allowed-item = { $unit ->
+        [EA] { $allowed } { $item }
+       *[other] { $allowed } de { $item }
+    }
+
+charge-side = { $side ->
+        [removal] retiro
+        [installation] instalación
+       *[none] retiro e instalación
+    }
+charge-on-other-side = Sí aplica ese cargo { $side ->
+        [removal] a la instalación
+       *[installation] al retiro
+    } en { $supporting_lines }, y la misma área de { $required } también se tiene que { $side ->
+        [removal] retirar
+       *[installation] cubrir
+    }.
+
+replacement-reason = { $reason ->
+        [product_discontinued] El producto existente está descontinuado, por lo que nuestro trabajo abarca todo el techo.
+        [repair_test_failed] El techo existente no pasó la prueba de reparación, por lo que nuestro trabajo abarca todo el techo.
+        [other_slopes_damaged] Los otros lados también están dañados, por lo que nuestro trabajo abarca todo el techo.
+       *[roof_undermeasured] El techo es más grande de lo que indica el estimado, y nuestro trabajo lo abarca por completo.
+    }
+
+trade-roofing = techado
+trade-gutters = canaletas
+trade-siding = revestimiento exterior
+trade-windows = ventanas
+trade-painting = pintura
+trade-drywall = paneles de yeso
+trade-carpentry = carpintería
+trade-fencing = cercas
+trade-hvac = aire acondicionado
+trade-electrical = electricidad
+trade-solar = paneles solares

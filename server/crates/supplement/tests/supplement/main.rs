@@ -1,0 +1,15 @@
+#![cfg(test)]
+
+mod builders;
+mod catalog;
+mod charges;
+mod comparison;
+mod components;
+mod covering;
+mod matching;
+mod money;
+mod prefill;
+mod prices;
+mod text;
+mod underlayment;
+mod validation;
