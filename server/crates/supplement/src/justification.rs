@@ -1,8 +1,9 @@
 //! Builds a line's description and justification from `locales/*/rules.ftl`.
 
+use crate::catalog::Definition;
 use crate::matching::Deduction;
 use crate::messages::{Argument, translate_message};
-use crate::rules::{Context, Request};
+use crate::rules::{Context, Request, find_measurement_source};
 use crate::{Language, MissingMessageError, Rule, format_money};
 
 pub struct LineText {
@@ -13,7 +14,8 @@ pub struct LineText {
 impl LineText {
     pub fn new(context: &Context, request: &Request, deduction: &Deduction) -> Self {
         let Request { rule, required, allowance, .. } = request;
-        let unit = rule.get_definition().unit;
+        let Definition { unit, items, .. } = rule.get_definition();
+        let scope = if context.scope.has_lines_elsewhere(items) { "roof" } else { "estimate" };
         let mut arguments = vec![
             ("unit", Argument::Text(unit.to_string())),
             ("required", Argument::Quantity(*required, unit)),
@@ -26,6 +28,8 @@ impl LineText {
             ("deduction", Argument::Text(format_money(deduction.amount))),
             ("deducted_line_count", Argument::Number(deduction.line_numbers.len().into())),
             ("deducted_lines", Argument::LineNumbers(deduction.line_numbers.clone())),
+            ("scope", scope.into()),
+            ("source", build_selector(find_measurement_source(context, *rule, *required))),
             ("citation", build_selector(context.get_citation(*rule))),
             ("covering", build_selector(context.profile.prior_covering)),
             ("reason", build_selector(context.replacement_reason)),
@@ -41,13 +45,14 @@ impl LineText {
 
     /// Three sentences: what the estimate allows, what this roof has, and the basis.
     pub fn format_justification(&self, language: Language) -> Result<String, MissingMessageError> {
-        let format_attribute = |name| {
-            translate_message(language, &format!("rule-{}.{name}", self.rule), &self.arguments)
-        };
         let mut arguments = self.arguments.clone();
-        arguments.push(("item", Argument::Text(format_attribute("item")?)));
-        let allowance = translate_message(language, "allowance", &arguments)?;
-        Ok([allowance, format_attribute("condition")?, format_attribute("basis")?].join(" "))
+        for attribute in ["item", "condition", "basis"] {
+            let key = format!("rule-{}.{attribute}", self.rule);
+            let text = translate_message(language, &key, &self.arguments)?;
+            // The enclosing message ends each sentence, because it can append a clause.
+            arguments.push((attribute, text.trim_end_matches('.').into()));
+        }
+        translate_message(language, "justification", &arguments)
     }
 }
 

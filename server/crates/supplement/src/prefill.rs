@@ -179,7 +179,6 @@ fn apply_sketch(scope: &Scope, profile: &mut RoofProfile, sources: &mut Sources)
 
 fn apply_report(structure: &Structure, profile: &mut RoofProfile, sources: &mut Sources) {
     let report = structure.measurements;
-    let perimeter_lf = report.eave_lf.zip(report.rake_lf).map(|(eaves, rakes)| eaves + rakes);
     // The steep charge is priced at the main pitch's tier, so a lower tier's area is left out.
     let tier = profile.pitch_rise.and_then(SteepTier::from_pitch).unwrap_or(SteepTier::Steep);
     let steep_squares = structure.sum_squares_by_pitch(tier.get_minimum_pitch()..);
@@ -191,7 +190,7 @@ fn apply_report(structure: &Structure, profile: &mut RoofProfile, sources: &mut 
         .filter(|percent| is_shingle && *percent <= MAX_WASTE_PERCENT);
     for (field, answer, value) in [
         (Squares, &mut profile.squares, structure.squares),
-        (DripEdgeLf, &mut profile.drip_edge_lf, perimeter_lf),
+        (DripEdgeLf, &mut profile.drip_edge_lf, structure.calculate_perimeter_lf()),
         (FlashingLf, &mut profile.flashing_lf, report.step_flashing_lf),
         (ValleyLf, &mut profile.valley_lf, report.valley_lf),
         (EaveLf, &mut profile.eave_lf, report.eave_lf),

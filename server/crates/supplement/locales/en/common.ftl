@@ -9,14 +9,25 @@ quantity-SF = { $number } SF
 quantity-LF = { $number } LF
 quantity-EA = { $number }
 
-# The first sentence of every justification.
+# Each rule supplies $item, $condition and $basis as attributes in rules.ftl.
+justification = { allowance }. { $condition }{ measurement-source }. { $basis }{ deduction }.
 allowance = { $allowed_count ->
-        [0] The estimate lists no { $item } for this roof
+        [0] The estimate lists no { $item }{ roof-scope }
        *[other] The estimate allows { allowed-item } on { $allowed_lines }
-    }{ $deducted_line_count ->
+    }
+roof-scope = { $scope ->
+        [roof] {" "}for this roof
+       *[estimate] {""}
+    }
+measurement-source = { $source ->
+        [report] , per the measurement report
+        [sketch] , per the estimate's own sketch
+       *[none] {""}
+    }
+deduction = { $deducted_line_count ->
         [0] {""}
-       *[other] ; the unit price is { $gross_price } reduced by a total of { $deduction } already allowed on { $deducted_lines }, which this work replaces
-    }.
+       *[other] ; the { $gross_price } unit price is reduced to credit { $deduction } already allowed on { $deducted_lines }
+    }
 allowed-item = { $unit ->
         [EA] { $allowed } { $item }
        *[other] { $allowed } of { $item }

@@ -1,5 +1,4 @@
-### Each message is a line's description. `.item` completes the `allowance` sentence of common.ftl;
-### `.condition` and `.basis` are the second and third sentences of the justification.
+### Each message is a line's description. Its attributes complete `justification` in common.ftl.
 
 rule-tear_off = Tear off { $covering ->
         [tile] tile roofing
@@ -8,10 +7,7 @@ rule-tear_off = Tear off { $covering ->
        *[shingles] composition shingles
     }
     .item = tear-off
-    .condition = The area to be torn off measures { $required } without waste, { $source ->
-            [report] as the measurement report supports
-           *[site] by our measurement
-        }.
+    .condition = The area to be torn off measures { $required } without waste.
     .basis = { $reason ->
             [none] All of that area is removed before the new roofing is installed.
            *[other] { replacement-reason }
@@ -66,7 +62,7 @@ rule-steep_charge = Steep roof charge, { $tier ->
             [partial] Slopes of 7/12 or steeper account for { $required } of this roof.
            *[whole] The roof measures { $required } at a pitch of { $pitch_rise }/12.
         }
-    .basis = Work at this pitch takes roof jacks and added labor time.
+    .basis = Work on a steep slope takes roof jacks and added labor time.
 
 rule-high_roof = High roof charge, 2 stories or more, { charge-side }
     .item = { $side ->
@@ -78,7 +74,7 @@ rule-high_roof = High roof charge, 2 stories or more, { charge-side }
             [partial] The building has { $stories } stories, and { $required } of its roof is at least two stories high.
            *[whole] The building has { $stories } stories, and its roof measures { $required }.
         }
-    .basis = That height adds labor time for access and for moving material.
+    .basis = Work at two stories or more adds labor time for access and for moving material.
 
 rule-underlayment = Roofing felt underlayment
     .item = underlayment
@@ -114,19 +110,25 @@ rule-valley_lining = Valley metal
 
 rule-drip_edge = Drip edge
     .item = new drip edge
-    .condition = The eaves and rakes that need it measure { $required }.
+    .condition = The edges that need it measure { $required }.
     .basis = { $citation ->
             [none] Edge metal keeps runoff away from the deck and is installed with the new roofing.
            *[other] IRC { $citation } requires drip edge at the eaves and rakes of shingle roofs.
         }
 
 rule-starter_course = Starter course
-    .item = starter course
+    .item = { $allowed_count ->
+            [0] separate starter course
+           *[other] starter course
+        }
     .condition = The eaves measure { $required }.
     .basis = IRC { $citation } requires shingles to be installed to the manufacturer's instructions, which call for a starter course at the eaves.
 
 rule-hip_ridge_cap = Hip and ridge cap
-    .item = hip and ridge cap
+    .item = { $allowed_count ->
+            [0] separate hip and ridge cap
+           *[other] hip and ridge cap
+        }
     .condition = The hips and ridges to be capped total { $required }.
     .basis = IRC { $citation } requires roofing to be installed to the manufacturer's instructions, which call for a cap on hips and ridges.
 
@@ -289,6 +291,6 @@ rule-permit = Building permit
     .basis = The receipt will follow with the final invoice.
 
 rule-overhead_and_profit = Overhead and profit
-    .item = overhead and profit amount
+    .item = overhead and profit
     .condition = We schedule and supervise { $trade_count } trades on this job: { $trades }.
     .basis = The amount is 10% overhead plus 10% profit on the estimate's line item total of { $subtotal } before tax.

@@ -18,14 +18,25 @@ quantity-LF = { $count ->
     }
 quantity-EA = { $number }
 
-# The first sentence of every justification.
+# Each rule supplies $item, $condition and $basis as attributes in rules.ftl.
+justification = { allowance }. { $condition }{ measurement-source }. { $basis }{ deduction }.
 allowance = { $allowed_count ->
-        [0] El estimado no tiene una partida de { $item } para este techo
+        [0] El estimado no incluye { $item }{ roof-scope }
        *[other] El estimado incluye { allowed-item } en { $allowed_lines }
-    }{ $deducted_line_count ->
+    }
+roof-scope = { $scope ->
+        [roof] {" "}para este techo
+       *[estimate] {""}
+    }
+measurement-source = { $source ->
+        [report] , según el informe de medidas
+        [sketch] , según el croquis del propio estimado
+       *[none] {""}
+    }
+deduction = { $deducted_line_count ->
         [0] {""}
-       *[other] ; el precio unitario parte de { $gross_price } y descuenta un total de { $deduction } ya incluido en { $deducted_lines }, que este trabajo sustituye
-    }.
+       *[other] ; el precio unitario de { $gross_price } se reduce para descontar { $deduction } ya incluidos en { $deducted_lines }
+    }
 allowed-item = { $unit ->
         [EA] { $allowed } { $item }
        *[other] { $allowed } de { $item }

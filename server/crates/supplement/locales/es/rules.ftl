@@ -1,5 +1,4 @@
-### Each message is a line's description. `.item` completes the `allowance` sentence of common.ftl;
-### `.condition` and `.basis` are the second and third sentences of the justification.
+### Each message is a line's description. Its attributes complete `justification` in common.ftl.
 
 rule-tear_off = Retiro { $covering ->
         [tile] de teja de concreto o de barro
@@ -8,10 +7,7 @@ rule-tear_off = Retiro { $covering ->
        *[shingles] de teja asfáltica
     }
     .item = retiro del material existente
-    .condition = El área por retirar mide { $required } sin desperdicio, { $source ->
-            [report] como lo respalda el informe de medidas
-           *[site] según nuestra medición
-        }.
+    .condition = El área por retirar mide { $required } sin desperdicio.
     .basis = { $reason ->
             [none] Toda esa área se retira antes de instalar el techo nuevo.
            *[other] { replacement-reason }
@@ -66,7 +62,7 @@ rule-steep_charge = Cargo por techo empinado, { $tier ->
             [partial] Los lados con pendiente de 7/12 o más suman { $required }.
            *[whole] El techo mide { $required } y tiene una pendiente de { $pitch_rise }/12.
         }
-    .basis = Trabajar con esa pendiente requiere soportes de techo y más tiempo de mano de obra.
+    .basis = Trabajar en un techo empinado requiere soportes de apoyo y más tiempo de mano de obra.
 
 rule-high_roof = Cargo por altura, 2 pisos o más, { charge-side }
     .item = { $side ->
@@ -78,7 +74,7 @@ rule-high_roof = Cargo por altura, 2 pisos o más, { charge-side }
             [partial] La construcción tiene { $stories } pisos, y el área de techo a dos pisos de altura o más mide { $required }.
            *[whole] La construcción tiene { $stories } pisos y su techo mide { $required }.
         }
-    .basis = A esa altura, el acceso y el manejo del material toman más tiempo.
+    .basis = A dos pisos de altura o más, el acceso y el manejo del material toman más tiempo.
 
 rule-underlayment = Fieltro (capa base)
     .item = fieltro
@@ -114,14 +110,17 @@ rule-valley_lining = Metal para valle (limahoya)
 
 rule-drip_edge = Borde de goteo
     .item = borde de goteo nuevo
-    .condition = Los aleros y bordes inclinados que lo necesitan miden { $required }.
+    .condition = Los bordes que lo necesitan miden { $required }.
     .basis = { $citation ->
             [none] El borde de goteo aleja el agua del entablado y se instala con la cubierta nueva.
            *[other] La sección { $citation } del IRC lo requiere en los aleros y bordes inclinados de los techos de teja asfáltica.
         }
 
 rule-starter_course = Hilera de arranque
-    .item = hilera de arranque
+    .item = { $allowed_count ->
+            [0] una partida de hilera de arranque
+           *[other] hilera de arranque
+        }
     .condition = Los aleros miden { $required }.
     .basis = La sección { $citation } del IRC requiere instalar la teja asfáltica según las instrucciones del fabricante, que indican una hilera de arranque en los aleros.
 
@@ -129,7 +128,10 @@ rule-hip_ridge_cap = { $covering ->
         [metal] Remate de cumbrera y limatesa
        *[other] Teja de cumbrera y limatesa
     }
-    .item = { $covering ->
+    .item = { $allowed_count ->
+            [0] una partida de{" "}
+           *[other] {""}
+        }{ $covering ->
             [metal] remate de cumbrera
            *[other] teja de cumbrera
         }
@@ -280,7 +282,7 @@ rule-debris_disposal = Contenedor de escombros
     .basis = Hay que llevarse el material retirado, por lo que esta partida agrega un contenedor.
 
 rule-permit = Permiso de construcción
-    .item = permiso con importe
+    .item = un importe para el permiso
     .condition = El departamento de construcción requiere un permiso para este trabajo{ $citation ->
             [none] {""}
            *[other] , como lo dispone la sección { $citation } del IRC

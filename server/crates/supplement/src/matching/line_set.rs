@@ -62,6 +62,10 @@ impl<'a> LineSet<'a> {
         self.filter(|line| work.is_covered_by(line.action))
     }
 
+    pub fn len(&self) -> usize {
+        self.0.len()
+    }
+
     pub fn is_empty(&self) -> bool {
         self.0.is_empty()
     }

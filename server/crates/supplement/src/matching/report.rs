@@ -32,6 +32,10 @@ impl<'a> Structure<'a> {
         }
     }
 
+    pub fn calculate_perimeter_lf(&self) -> Option<Decimal> {
+        Some(self.measurements.eave_lf? + self.measurements.rake_lf?)
+    }
+
     /// Returns `None` if no area has a pitch in `pitch_range`.
     pub fn sum_squares_by_pitch(&self, pitch_range: impl RangeBounds<i32>) -> Option<Decimal> {
         let areas = self.measurements.pitch_areas.iter();

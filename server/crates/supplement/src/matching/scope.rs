@@ -68,6 +68,11 @@ impl<'a> Scope<'a> {
         }
     }
 
+    /// Whether the estimate has a line of `items` that does not count toward the selected roof.
+    pub fn has_lines_elsewhere(&self, items: &[Item]) -> bool {
+        self.select_estimate_lines(items).len() > self.select_lines(items).len()
+    }
+
     fn select_roof_lines(&self, roof_index: usize) -> LineSet<'_> {
         let lines = self.lines.iter().zip(&self.owner_indexes);
         LineSet::new(lines.filter_map(|(line, owner_index)| {

@@ -1,6 +1,6 @@
 use rust_decimal::Decimal;
 
-use crate::matching::{Item, LineSet, Scope, Work, select_structure};
+use crate::matching::{Item, LineSet, Scope, Structure, Work, select_structure};
 use crate::money::keep_positive;
 use crate::prices::Price;
 use crate::{
@@ -11,13 +11,12 @@ use crate::{
 pub struct Context<'a> {
     pub profile: &'a RoofProfile,
     pub scope: Scope<'a>,
+    pub structure: Option<Structure<'a>>,
     pub is_florida: bool,
     /// Set only when the carrier estimated a repair.
     pub replacement_reason: Option<ReplacementReason>,
     /// False for a repair that stays a repair.
     pub is_full_replacement: bool,
-    /// Whether a measurement report shows at least the answered squares.
-    pub is_area_in_report: bool,
     saved_prices: &'a SavedPrices,
 }
 
@@ -29,16 +28,13 @@ impl<'a> Context<'a> {
             .report
             .and_then(|report| select_structure(report, profile.report_structure_index, &scope));
         let is_repair = scope.is_repair(structure.as_ref(), profile.squares);
-        let areas = profile.squares.zip(structure.and_then(|structure| structure.squares));
         Self {
             profile,
             scope,
+            structure,
             is_florida: input.state_code.is_some_and(|code| code.eq_ignore_ascii_case("FL")),
             replacement_reason: profile.replacement_reason.filter(|_| is_repair),
             is_full_replacement: !is_repair || profile.replacement_reason.is_some(),
-            is_area_in_report: areas.is_some_and(|(answered, reported)| {
-                Unit::Sq.is_within_tolerance(answered - reported)
-            }),
             saved_prices: input.saved_prices,
         }
     }

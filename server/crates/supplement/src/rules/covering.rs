@@ -3,7 +3,7 @@
 use estimate::LineAction;
 use rust_decimal::{Decimal, dec};
 
-use super::{Context, Request, request_component};
+use super::{Context, MeasurementSource, Request, find_measurement_source, request_component};
 use crate::matching::{Allowance, Item, Material, Work};
 use crate::messages::Argument;
 use crate::prices::Price;
@@ -27,8 +27,7 @@ pub fn request_tear_off(context: &Context) -> Option<Request> {
         Covering::Other => Price::from_estimate(carrier_price?),
     };
     let allowance = context.scope.measure_allowance(rule)?;
-    let request = Request::new(rule, context.get_squares()?, allowance, price)
-        .with_argument("source", if context.is_area_in_report { "report" } else { "site" });
+    let request = Request::new(rule, context.get_squares()?, allowance, price);
     Some(Request { photo: select_measurement_photo(context), ..request })
 }
 
@@ -108,7 +107,8 @@ fn is_removal_bundled(context: &Context) -> bool {
 }
 
 fn select_measurement_photo(context: &Context) -> Option<PhotoShot> {
-    (!context.is_area_in_report).then_some(PhotoShot::SlopeMeasurement)
+    let source = find_measurement_source(context, Rule::TearOff, context.get_squares()?);
+    (source != Some(MeasurementSource::Report)).then_some(PhotoShot::SlopeMeasurement)
 }
 
 fn select_reason_photo(context: &Context) -> Option<PhotoShot> {

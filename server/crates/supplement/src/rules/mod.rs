@@ -5,12 +5,14 @@ mod components;
 mod context;
 mod covering;
 mod job_costs;
+mod measurement_source;
 mod request;
 mod underlayment;
 
 pub use charges::HIGH_ROOF_STORIES;
 use components::request_component;
 pub use context::Context;
+pub use measurement_source::{MeasurementSource, find_measurement_source};
 pub use request::Request;
 pub use underlayment::LOW_SLOPE_PITCHES;
 

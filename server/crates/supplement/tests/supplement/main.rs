@@ -1,3 +1,4 @@
+// Lets Clippy's `allow-unwrap-in-tests` apply to the helper functions too.
 #![cfg(test)]
 
 mod builders;

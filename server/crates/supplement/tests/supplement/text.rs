@@ -6,7 +6,7 @@ use serde_json::json;
 use strum::IntoEnumIterator;
 use supplement::*;
 
-use crate::builders::Claim;
+use crate::builders::{Claim, build_measurements};
 
 /// The findings of claims that together reach every rule, covering and replacement reason.
 static FINDINGS: LazyLock<Vec<Finding>> = LazyLock::new(|| {
@@ -229,4 +229,33 @@ fn trade_terms_and_longer_words_are_permitted() {
     ] {
         assert_eq!(find_forbidden_wording(text), None);
     }
+}
+
+#[test]
+fn justification_names_only_a_document_that_shows_the_measurement() {
+    let claim = Claim::from_replacement()
+        .add_sketch("Dwelling Roof", 20)
+        .add_report(build_measurements(&[(5, 2000)]));
+    for (drip_edge_lf, expected) in [
+        (200, "200 LF, per the measurement report."),
+        (180, "180 LF, per the estimate's own sketch."),
+        (190, "190 LF."),
+    ] {
+        let claim = claim.clone().answer(json!({"drip_edge_lf": drip_edge_lf}));
+
+        let text = claim.find_line(Rule::DripEdge).unwrap().justification.en;
+
+        assert!(text.contains(expected), "{text}");
+    }
+}
+
+#[test]
+fn item_on_another_roof_is_called_absent_from_this_roof_only() {
+    let claim = Claim::from_replacement()
+        .add_section("Shed", &["Drip edge | 40 LF | 3"])
+        .answer(json!({"drip_edge_lf": 180}));
+
+    let text = claim.find_line(Rule::DripEdge).unwrap().justification.en;
+
+    assert!(text.starts_with("The estimate lists no new drip edge for this roof."), "{text}");
 }
