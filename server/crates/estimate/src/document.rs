@@ -12,7 +12,7 @@ use crate::{DocumentContent, Estimate, FailureReason, Page, RoofBlock, SectionNo
 const SUPPLEMENT_TITLE_KEY: &str = "supplementalestimate";
 
 pub fn parse_document(pages: &[Page]) -> DocumentContent {
-    let page_rows = pages.iter().zip(1..).map(|(page, number)| group_rows(page, number, 0.0));
+    let page_rows = pages.iter().zip(1..).map(|(page, number)| group_rows(page, number, ..));
     let page_rows = remove_guide_pages(page_rows.collect());
     if let Some(estimate) = read_estimate(&page_rows) {
         DocumentContent::Estimate(Box::new(estimate))

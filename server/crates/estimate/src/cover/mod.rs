@@ -9,7 +9,7 @@ use time::macros::format_description;
 
 use crate::Estimate;
 use crate::layout::PageRows;
-use crate::text::{contains_any, has_digit, join_words};
+use crate::text::{has_digit, join_words};
 use field::{Field, find_fields};
 
 const CLAIM_NUMBER_LABELS: &[&str] = &["claimnumber", "claimno", "claim"];
@@ -21,15 +21,13 @@ const LOSS_TYPE_LABELS: &[&str] = &["typeofloss", "typeofclaim", "losstype", "ca
 pub fn read_cover(pages: &[PageRows]) -> Estimate {
     // Letters can format the same values differently, so the estimate's own cover is read first.
     let mut pages: Vec<&PageRows> = pages.iter().collect();
-    pages.sort_by_cached_key(|page| {
-        !page.rows.iter().any(|row| contains_any(&row.key, &["pricelist", "pricingdatabase"]))
-    });
+    pages.sort_by_cached_key(|page| !page.contains_any(&["pricelist", "pricingdatabase"]));
     let letterhead_carrier = carrier::find_letterhead_carrier(&pages);
     Estimate {
         adjuster_email: email::find_adjuster_email(&pages, letterhead_carrier.is_some()),
         carrier_name: carrier::find_labeled_carrier(&pages).or(letterhead_carrier),
         claim_number: find_claim_number(&pages),
-        insured_name: find_fields(&pages, INSURED_LABELS).next().map(|field| field.join_name()),
+        insured_name: find_insured_name(&pages),
         date_of_loss: find_fields(&pages, &["dateofloss", "lossdate"])
             .find_map(|field| parse_date(&field)),
         type_of_loss: find_fields(&pages, LOSS_TYPE_LABELS).next().map(|field| field.join_name()),
@@ -59,8 +57,18 @@ fn read_identifier(field: &Field) -> Option<String> {
     has_digit(&identifier).then_some(identifier)
 }
 
+fn find_insured_name(pages: &[&PageRows]) -> Option<String> {
+    // Symbility's page header is `Claim #P100, (DOE, JANE)`.
+    let read_page_header = |field: Field| {
+        let text = join_words(field.value);
+        Some(text.split_once(", ")?.1.trim_matches(['(', ')']).to_owned())
+    };
+    let name = find_fields(pages, INSURED_LABELS).next().map(|field| field.join_name());
+    name.or_else(|| find_fields(pages, &["claim"]).find_map(read_page_header))
+}
+
 fn find_price_list(pages: &[&PageRows]) -> Option<String> {
-    let code = find_fields(pages, &["pricelist"]).next().map(|field| join_words(field.value));
+    let code = find_fields(pages, &["pricelist"]).find_map(|field| read_identifier(&field));
     code.or_else(|| {
         find_fields(pages, &["pricingdatabase"]).next().map(|field| field.join_rows(|_| true))
     })

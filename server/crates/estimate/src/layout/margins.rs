@@ -7,14 +7,14 @@ use crate::text::{is_digits, to_key};
 
 /// Fractions of the page height.
 const HEADER_BOTTOM: f32 = 0.2;
-const FOOTER_TOP: f32 = 0.85;
+const FOOTER_TOP: f32 = 0.88;
 
 /// Removes each page's number, and the leading and trailing rows that are printed at the same
-/// height on `min_page_count` pages. Rows for which `is_content` holds are kept.
+/// height on `min_page_count` pages. A page header ends at the table's header.
 pub fn remove_margin_rows(
     pages: &mut [PageRows],
     min_page_count: usize,
-    is_content: fn(&Row) -> bool,
+    is_table_header: fn(&Row) -> bool,
 ) {
     let mut baselines_by_key: HashMap<String, Vec<f32>> = HashMap::new();
     for row in iterate_rows(pages) {
@@ -23,24 +23,26 @@ pub fn remove_margin_rows(
     let is_margin_row = |row: &&Row| {
         let is_level = |baseline: &&f32| (**baseline - row.baseline).abs() < row.font_size;
         let repeat_count = baselines_by_key[&row.key].iter().filter(is_level).count();
-        row.words[0].text == "CONTINUED"
-            || (repeat_count >= min_page_count && row.count_amounts() == 0)
+        repeat_count >= min_page_count && row.count_amounts() == 0 && !is_table_header(row)
     };
+    let count_margin_rows = |rows: &[Row]| rows.iter().take_while(is_margin_row).count();
     for page in pages {
-        if let Some(index) = find_page_number_row(page) {
-            let end_index =
-                if is_in_footer(&page.rows[index], page) { page.rows.len() } else { index + 1 };
-            page.rows.drain(index..end_index);
+        match find_page_number_row(page) {
+            Some(index) if is_in_footer(&page.rows[index], page) => page.rows.truncate(index),
+            Some(index) => drop(page.rows.remove(index)),
+            None => {}
         }
         let footer_rows = page.rows.iter().rev().take_while(|row| is_in_footer(row, page));
-        let footer_start = page.rows.len() - footer_rows.take_while(is_margin_row).count();
-        let body = page.rows.iter().take_while(is_margin_row).count()..footer_start;
-        page.rows = std::mem::take(&mut page.rows)
-            .into_iter()
-            .enumerate()
-            .filter(|(index, row)| body.contains(index) || is_content(row))
-            .map(|(_, row)| row)
-            .collect();
+        let footer_row_count = footer_rows.take_while(is_margin_row).count();
+        page.rows.truncate(page.rows.len() - footer_row_count);
+        page.rows.drain(..count_margin_rows(&page.rows));
+        page.rows.retain(|row| row.words[0].text != "CONTINUED");
+        // Symbility repeats the estimate's name and status below the table's header.
+        if let Some(index) =
+            page.rows.iter().position(|row| row.words[0].text.starts_with("ESTIMATE:"))
+        {
+            page.rows.drain(index..index + count_margin_rows(&page.rows[index..]));
+        }
     }
 }
 

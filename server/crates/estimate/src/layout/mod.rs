@@ -7,4 +7,4 @@ mod tokens;
 
 pub use guide::remove_guide_pages;
 pub use margins::remove_margin_rows;
-pub use row::{PageRows, Row, Span, find_median, group_rows, iterate_rows};
+pub use row::{PageRows, Row, Span, find_median, group_rows, iterate_rows, join_paragraphs};

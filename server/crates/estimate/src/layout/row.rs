@@ -1,20 +1,30 @@
 //! Groups words into rows, and a row's words into cells.
 
+use std::ops::RangeBounds;
+
 use super::tokens::split_joined_word;
 use crate::number::parse_amount;
-use crate::text::{join_words, to_key};
+use crate::text::{contains_any, join_words, to_key};
 use crate::{Page, TextSource, Word};
 
 const MAX_BASELINE_OFFSET_EM: f32 = 0.5;
 /// Wider than the two spaces that follow a line number or a label.
 const MIN_CELL_GAP_EM: f32 = 0.9;
-/// Wrapped text is 1.1 to 1.2 em apart, and separate paragraphs at least 1.33 em.
-const MAX_WRAP_SPACING_EM: f32 = 1.27;
+/// Wrapped text is 1.1 to 1.2 em apart, and paragraphs at least 1.22 em.
+const MAX_WRAP_SPACING_EM: f32 = 1.21;
+/// Allows for the error in recognized baselines and sizes.
+const MAX_OCR_WRAP_SPACING_EM: f32 = 1.3;
 
 pub struct PageRows<'a> {
     pub page: &'a Page,
     pub number: u32,
     pub rows: Vec<Row>,
+}
+
+impl PageRows<'_> {
+    pub fn contains_any(&self, keys: &[&str]) -> bool {
+        self.rows.iter().any(|row| contains_any(&row.key, keys))
+    }
 }
 
 pub struct Row {
@@ -76,12 +86,21 @@ impl Row {
     }
 
     pub fn is_wrapped_from(&self, above: &Row) -> bool {
-        self.is_within(MAX_WRAP_SPACING_EM, above)
+        match self.source {
+            TextSource::Embedded => self.is_within(MAX_WRAP_SPACING_EM, above),
+            TextSource::Ocr => self.is_within(MAX_OCR_WRAP_SPACING_EM, above),
+        }
     }
 }
 
 pub fn iterate_rows<'a>(pages: &'a [PageRows]) -> impl Iterator<Item = &'a Row> {
     pages.iter().flat_map(|page| &page.rows)
+}
+
+pub fn join_paragraphs(rows: &[&Row]) -> Vec<String> {
+    let join_rows =
+        |rows: &[&Row]| rows.iter().map(|row| join_words(&row.words)).collect::<Vec<_>>().join(" ");
+    rows.chunk_by(|above, row| row.is_wrapped_from(above)).map(join_rows).collect()
 }
 
 pub fn find_median(values: impl Iterator<Item = f32>) -> Option<f32> {
@@ -90,12 +109,12 @@ pub fn find_median(values: impl Iterator<Item = f32>) -> Option<f32> {
     values.get(values.len() / 2).copied()
 }
 
-/// Omits embedded words below `min_font_size`. The size of a single OCR word is unreliable, so each
+/// Omits embedded words outside `font_sizes`. The size of a single OCR word is unreliable, so each
 /// takes the median of its page.
-pub fn group_rows(page: &Page, number: u32, min_font_size: f32) -> PageRows<'_> {
+pub fn group_rows(page: &Page, number: u32, font_sizes: impl RangeBounds<f32>) -> PageRows<'_> {
     let mut words: Vec<Word> = page.words.iter().flat_map(split_joined_word).collect();
     match page.source {
-        TextSource::Embedded => words.retain(|word| word.font_size >= min_font_size),
+        TextSource::Embedded => words.retain(|word| font_sizes.contains(&word.font_size)),
         TextSource::Ocr => {
             let font_size = find_median_font_size(&words);
             words.iter_mut().for_each(|word| word.font_size = font_size);

@@ -61,7 +61,7 @@ pub fn assign_amounts(amounts: &[Amount], quantity: Decimal, header: &Header) ->
             unit_price: (price_count > 0 && header.pricing != Pricing::Extended).then_some(price),
             tax_and_markup,
             total: Some(total),
-            is_verified: error.abs() <= ROUNDING_TOLERANCE,
+            is_verified: error.abs() <= ROUNDING_TOLERANCE && tax_and_markup.abs() <= total.abs(),
         })
     };
     list_column_counts(declared_price_count, header.markup_count)

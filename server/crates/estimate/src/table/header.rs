@@ -62,6 +62,13 @@ pub struct Header {
     pub font_size: f32,
 }
 
+impl Header {
+    /// Whether one continuous table holds every section with its heading.
+    pub fn has_inline_headings(&self) -> bool {
+        self.has_unit_column || self.pricing == Pricing::Extended
+    }
+}
+
 #[derive(Clone, Copy, PartialEq)]
 pub enum Pricing {
     /// The unit price is the sum of `column_count` columns.

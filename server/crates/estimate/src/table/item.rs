@@ -1,95 +1,99 @@
-//! Builds an estimate line from its description and its quantity row.
+//! Builds an estimate line from its description, its quantity row and the text below them.
 
+use super::description::{clip_to_description, parse_line_number};
 use super::header::Header;
 use super::quantity::QuantityRow;
-use crate::layout::Row;
-use crate::text::{contains_any, is_digits, join_words, to_key};
+use crate::layout::{Row, join_paragraphs};
+use crate::text::{contains_any, join_words, to_key};
 use crate::{EstimateLine, LineAction, TextSource, Word, parse_line_action};
 
-const MAX_LINE_NUMBER_DIGITS: usize = 4;
-const MAX_DESCRIPTION_ROW_COUNT: usize = 5;
+/// Symbility's line spacing depends on the carrier's font. Its notes are 1.75 em apart.
+const MAX_SYMBILITY_WRAP_SPACING_EM: f32 = 1.45;
 /// Printed instead of the amounts of a line that is paid when incurred.
 const DEFERRAL_MARKER_KEYS: &[&str] = &["pwarr", "pwi", "incurred"];
 
-pub struct LineNumber {
-    text: String,
-    pub has_period: bool,
-    /// The index of the first word after the number.
-    end_index: usize,
+pub struct Item<'a> {
+    /// The line number, the item code and the description, where each is printed.
+    pub words: Vec<Word>,
+    pub page_number: u32,
+    pub cells: QuantityRow<'a>,
+    pub header: Header,
+    /// Whether the description is beside the quantity, and so can wrap below it.
+    pub can_wrap: bool,
 }
 
-/// Parses the start of `12. Drip edge`, `* 17. Downspout`, `3a. Remove` or `8 Debris Removal`.
-pub fn parse_line_number(words: &[Word]) -> Option<LineNumber> {
-    let index = words.iter().position(|word| word.text.contains(char::is_alphanumeric))?;
-    let printed = words[index].text.trim_start_matches('*');
-    let has_period = printed.ends_with('.');
-    let text =
-        if has_period { printed.trim_end_matches('.').replace(',', "") } else { printed.into() };
-    let digits = text.strip_suffix(|c: char| c.is_ascii_lowercase()).unwrap_or(&text);
-    let has_description =
-        words[index + 1..].iter().any(|word| word.text.contains(char::is_alphabetic));
-    (is_digits(digits) && digits.len() <= MAX_LINE_NUMBER_DIGITS && has_description)
-        .then_some(LineNumber { text, has_period, end_index: index + 1 })
-}
+impl Item<'_> {
+    /// `rows_below` are the text rows up to the next item or total.
+    pub fn into_line(mut self, mut rows_below: &[&Row]) -> EstimateLine {
+        let mut above = self.cells.row;
+        while let Some((&row, remainder)) = rows_below.split_first()
+            && let Some(continuation) = self.find_continuation(row, above)
+        {
+            self.words.extend_from_slice(continuation);
+            (above, rows_below) = (row, remainder);
+        }
+        self.build_line(join_paragraphs(rows_below))
+    }
 
-/// Whether the words before a quantity are a description rather than a formula such as `2 * EAVE`.
-pub fn is_description(words: &[Word], header: &Header) -> bool {
-    let is_numbered =
-        parse_line_number(words).is_some_and(|number| number.has_period || header.has_unit_column);
-    is_numbered || words.iter().any(|word| word.text.contains(char::is_lowercase))
-}
+    /// Returns the words of `row` that continue the description, or `None` if it starts a note.
+    fn find_continuation<'a>(&self, row: &'a Row, above: &Row) -> Option<&'a [Word]> {
+        let Self { cells, header, .. } = self;
+        let is_wrapped = row.is_wrapped_from(above)
+            || (header.has_unit_column && row.is_within(MAX_SYMBILITY_WRAP_SPACING_EM, above));
+        if !self.can_wrap || !is_wrapped {
+            return None;
+        }
+        // Only another cell has wrapped, such as a rounded quantity or a coverage name.
+        let quantity = &cells.trailing_words[0];
+        if row.left() >= quantity.left.min(header.quantity.left) - row.font_size {
+            return Some(&[]);
+        }
+        // Recognized baselines are too imprecise to decide by spacing alone.
+        if row.source == TextSource::Ocr && fits_on_last_row(&self.words, &row.words[0]) {
+            return None;
+        }
+        // A note runs on under the amounts.
+        let words = clip_to_description(row.split_cells().next()?, header);
+        words.iter().all(|word| word.right <= quantity.right).then_some(words)
+    }
 
-/// Finds where the description starts in the text `rows` directly above a quantity row.
-pub fn find_description_start(rows: &[&Row]) -> Option<usize> {
-    let mut indexes = (rows.len().saturating_sub(MAX_DESCRIPTION_ROW_COUNT)..rows.len()).rev();
-    let paragraph_start =
-        indexes.clone().find(|&index| index == 0 || !rows[index].is_wrapped_from(rows[index - 1]));
-    indexes
-        .find(|&index| {
-            parse_line_number(&rows[index].words)
-                .is_some_and(|number| number.has_period || Some(index) == paragraph_start)
-        })
-        .or(paragraph_start)
-}
-
-/// `words` are the line number, the item code and the description, where each is printed.
-pub fn build_line(
-    words: &[Word],
-    page_number: u32,
-    cells: &QuantityRow,
-    header: &Header,
-) -> EstimateLine {
-    let number = parse_line_number(words);
-    let words = &words[number.as_ref().map_or(0, |number| number.end_index)..];
-    let (code, coded_action, words) =
-        if header.has_codes { split_code(words) } else { (None, None, words) };
-    let description = join_words(words).trim_end_matches(['*', ' ']).to_owned();
-    let action = match parse_line_action(&description) {
-        LineAction::Replace => coded_action.unwrap_or_default(),
-        action => action,
-    };
-    let amounts = &cells.amounts;
-    let struck_count = cells.trailing_words.iter().filter(|word| word.is_struck_through).count();
-    let is_struck_through = struck_count * 2 > cells.trailing_words.len();
-    let has_deferral_marker = amounts.total.is_none()
-        && contains_any(&to_key(&join_words(cells.trailing_words)), DEFERRAL_MARKER_KEYS);
-    let has_amounts = amounts.total.or(amounts.unit_price).is_some();
-    EstimateLine {
-        line_no: number.map(|number| number.text).unwrap_or_default(),
-        code,
-        description,
-        action,
-        section: Vec::new(),
-        notes: Vec::new(),
-        quantity: cells.quantity,
-        unit: cells.unit.clone(),
-        unit_price: amounts.unit_price,
-        tax_and_markup: amounts.tax_and_markup,
-        total: amounts.total,
-        counted_in_total: amounts.total.is_some() && !is_struck_through,
-        is_paid_when_incurred: is_struck_through || has_deferral_marker,
-        is_unverified: cells.row.source == TextSource::Ocr && has_amounts && !amounts.is_verified,
-        page_number,
+    fn build_line(&self, notes: Vec<String>) -> EstimateLine {
+        let Self { words, cells, header, .. } = self;
+        let number = parse_line_number(words);
+        let words = &words[number.as_ref().map_or(0, |number| number.end_index)..];
+        let (code, coded_action, words) =
+            if header.has_codes { split_code(words) } else { (None, None, words) };
+        let description = join_words(words).trim_end_matches(['*', ' ']).to_owned();
+        let action = match parse_line_action(&description) {
+            LineAction::Replace => coded_action.unwrap_or_default(),
+            action => action,
+        };
+        let amounts = &cells.amounts;
+        let struck_count =
+            cells.trailing_words.iter().filter(|word| word.is_struck_through).count();
+        let is_struck_through = struck_count * 2 > cells.trailing_words.len();
+        let has_deferral_marker = amounts.total.is_none()
+            && contains_any(&to_key(&join_words(cells.trailing_words)), DEFERRAL_MARKER_KEYS);
+        let has_amounts = amounts.total.or(amounts.unit_price).is_some();
+        EstimateLine {
+            line_no: number.map(|number| number.text).unwrap_or_default(),
+            code,
+            description,
+            action,
+            section: Vec::new(),
+            notes,
+            quantity: cells.quantity,
+            unit: cells.unit.clone(),
+            unit_price: amounts.unit_price,
+            tax_and_markup: amounts.tax_and_markup,
+            total: amounts.total,
+            counted_in_total: amounts.total.is_some() && !is_struck_through,
+            is_paid_when_incurred: is_struck_through || has_deferral_marker,
+            is_unverified: cells.row.source == TextSource::Ocr
+                && has_amounts
+                && !amounts.is_verified,
+            page_number: self.page_number,
+        }
     }
 }
 
@@ -109,29 +113,8 @@ fn split_code(words: &[Word]) -> (Option<String>, Option<LineAction>, &[Word]) {
     (Some(join_words(code)), action, &description[usize::from(action.is_some())..])
 }
 
-/// Returns the leading `words` that lie before any other text column.
-pub fn clip_to_description<'a>(words: &'a [Word], header: &Header) -> &'a [Word] {
-    let limit = header.text_column_left.unwrap_or(f32::INFINITY);
-    &words[..words.iter().take_while(|word| word.right <= limit).count()]
-}
-
-/// Returns the words of `row` that continue a description printed beside its quantity.
-pub fn find_continuation<'a>(
-    row: &'a Row,
-    above: &Row,
-    cells: &QuantityRow,
-    header: &Header,
-) -> Option<&'a [Word]> {
-    let quantity = &cells.trailing_words[0];
-    let first_cell = row.split_cells().next()?;
-    if !row.is_wrapped_from(above) {
-        return None;
-    }
-    // Only another cell has wrapped, such as a rounded quantity or a coverage name.
-    if row.left() >= quantity.left.min(header.quantity.left) - row.font_size {
-        return Some(&[]);
-    }
-    // A note runs on under the amounts.
-    let words = clip_to_description(first_cell, header);
-    words.iter().all(|word| word.right <= quantity.right).then_some(words)
+fn fits_on_last_row(description: &[Word], word: &Word) -> bool {
+    let Some(last) = description.last() else { return false };
+    let right = last.right + word.font_size + (word.right - word.left);
+    description.iter().any(|earlier| earlier.right > right)
 }

@@ -1,6 +1,7 @@
 //! Reads the item tables: lines, notes, sections, roof blocks and printed totals.
 
 mod amounts;
+mod description;
 mod header;
 mod item;
 mod quantity;
@@ -21,8 +22,10 @@ use header::is_header_row;
 use reader::TableReader;
 pub use sections::Section;
 
-/// Sketch labels are 6 points high beside tables of 9 or 10 points.
-const MIN_TEXT_TO_HEADER_SIZE_RATIO: f32 = 0.72;
+/// Sketch labels are 6 points high beside tables of 8 to 10 points.
+const MIN_TEXT_TO_HEADER_SIZE_RATIO: f32 = 0.78;
+/// Larger text is a stamp or a watermark.
+const MAX_TEXT_TO_HEADER_SIZE_RATIO: f32 = 2.5;
 
 /// The sections up to one grand total.
 pub struct ItemTable {
@@ -48,16 +51,7 @@ impl ItemTable {
 
 /// Returns `None` when the document has no estimate lines.
 pub fn read_item_table(pages: &[PageRows]) -> Option<ItemTable> {
-    let header_font_sizes: Vec<f32> = pages
-        .iter()
-        .filter_map(|page| find_headers(&page.rows).first().map(|(_, header)| header.font_size))
-        .collect();
-    let min_font_size =
-        find_median(header_font_sizes.iter().copied())? * MIN_TEXT_TO_HEADER_SIZE_RATIO;
-    let mut pages: Vec<PageRows> =
-        pages.iter().map(|page| group_rows(page.page, page.number, min_font_size)).collect();
-    remove_margin_rows(&mut pages, header_font_sizes.len().div_ceil(2).max(2), is_header_row);
-
+    let pages = select_body_text(pages)?;
     let mut reader = TableReader::default();
     for page in &pages {
         reader.read_page(&page.rows);
@@ -68,8 +62,24 @@ pub fn read_item_table(pages: &[PageRows]) -> Option<ItemTable> {
     Some(table)
 }
 
-/// Tables with distinct line numbers are the coverages of one estimate. A table that repeats the
-/// numbers of a longer one is a sample, a recap or another version.
+/// Groups the rows again, without sketch labels, stamps, page headers and footers.
+fn select_body_text<'a>(pages: &[PageRows<'a>]) -> Option<Vec<PageRows<'a>>> {
+    let header_font_sizes: Vec<f32> = pages
+        .iter()
+        .filter_map(|page| find_headers(&page.rows).first().map(|(_, header)| header.font_size))
+        .collect();
+    let table_page_count = header_font_sizes.len();
+    let font_size = find_median(header_font_sizes.into_iter())?;
+    let min_size = font_size * MIN_TEXT_TO_HEADER_SIZE_RATIO;
+    let max_size = font_size * MAX_TEXT_TO_HEADER_SIZE_RATIO;
+    let mut pages: Vec<PageRows> =
+        pages.iter().map(|page| group_rows(page.page, page.number, min_size..max_size)).collect();
+    remove_margin_rows(&mut pages, table_page_count.div_ceil(2).max(2), is_header_row);
+    Some(pages)
+}
+
+/// Keeps the longest table and its other coverages, which have a grand total and line numbers of
+/// their own. Any other table is a sample, a recap or another version.
 fn merge_tables(tables: Vec<ItemTable>) -> Option<ItemTable> {
     let mut tables: Vec<_> =
         tables.into_iter().filter(ItemTable::is_estimate).enumerate().collect();
@@ -78,7 +88,9 @@ fn merge_tables(tables: Vec<ItemTable>) -> Option<ItemTable> {
     for (index, table) in tables {
         let numbers = table.collect_line_numbers();
         let is_distinct = |other: &ItemTable| {
-            !numbers.is_empty() && numbers.is_disjoint(&other.collect_line_numbers())
+            table.total.is_some()
+                && !numbers.is_empty()
+                && numbers.is_disjoint(&other.collect_line_numbers())
         };
         if selected.iter().all(|(_, other)| is_distinct(other)) {
             selected.push((index, table));

@@ -92,8 +92,12 @@ fn is_tabular(candidate: &QuantityRow, header: &Header) -> bool {
     if amounts.total.is_some() {
         return reaches_total && (has_several_cells || (starts_cell && amounts.is_verified));
     }
+    // Without a total, the row ends at its unit or has a marker such as `OPEN ITEM`.
     let is_formatted = header.has_unit_column || parse_amount(&trailing_words[0].text).is_some();
-    let is_alone_in_column =
-        starts_cell && trailing_words.len() == 2 && candidate.column_offset < row.font_size;
-    is_formatted && (is_alone_in_column || (has_several_cells && (starts_cell || reaches_total)))
+    let is_in_column =
+        trailing_words[1].right >= header.quantity.left.midpoint(header.quantity.right);
+    let has_prose = trailing_words.iter().any(|word| word.text.contains(char::is_lowercase));
+    is_formatted
+        && is_in_column
+        && ((starts_cell && !has_prose) || (has_several_cells && reaches_total))
 }

@@ -4,25 +4,14 @@
 use std::mem;
 
 use super::ItemTable;
-use super::header::{Header, Pricing, find_headers};
-use super::item::{
-    build_line, clip_to_description, find_continuation, find_description_start, is_description,
-    parse_line_number,
-};
+use super::description::{DescriptionParts, locate_description, parse_line_number};
+use super::header::{Header, find_headers};
+use super::item::Item;
 use super::quantity::{QuantityRow, parse_quantity_row};
 use super::sections::SectionBuilder;
 use super::totals::{TotalLabel, TotalRow, parse_total_row};
-use crate::layout::Row;
-use crate::text::join_words;
+use crate::layout::{Row, join_paragraphs};
 use crate::{TextSource, Word};
-
-/// The latest item, whose description can still wrap.
-struct OpenItem<'a> {
-    words: Vec<Word>,
-    page_number: u32,
-    cells: QuantityRow<'a>,
-    header: Header,
-}
 
 #[derive(Default)]
 pub struct TableReader<'a> {
@@ -30,7 +19,7 @@ pub struct TableReader<'a> {
     /// True from a header to the total that ends its table.
     is_table_open: bool,
     has_numbered_lines: bool,
-    item: Option<OpenItem<'a>>,
+    item: Option<Item<'a>>,
     text_rows: Vec<&'a Row>,
     sections: SectionBuilder<'a>,
     tables: Vec<ItemTable>,
@@ -46,6 +35,9 @@ impl<'a> TableReader<'a> {
             self.read_rows(top_rows);
         }
         for (index, (range, header)) in headers.iter().enumerate() {
+            if header.has_inline_headings() && !self.is_table_open {
+                self.sections.clear_leading_rows();
+            }
             self.header = Some(*header);
             self.is_table_open = true;
             self.read_rows(&rows[range.end..find_start(index + 1)]);
@@ -63,13 +55,21 @@ impl<'a> TableReader<'a> {
     fn continues_table(&self, rows: &[Row]) -> bool {
         let Some(header) = &self.header else { return false };
         (0..rows.len()).any(|index| {
-            parse_quantity_row(&rows[index], header).is_some_and(|cells| cells.amounts.is_verified)
+            is_priced_row(&rows[index], header)
                 || parse_total_row(&rows[index..], header, false).is_some()
         })
     }
 
+    /// Whether `rows` start with a numbered, priced item, which opens a table whose header is lost.
+    fn starts_with_item(&self, rows: &[Row]) -> bool {
+        let Some(header) = &self.header else { return false };
+        parse_line_number(&rows[0].words).is_some_and(|number| number.has_period)
+            && rows.iter().take(2).any(|row| is_priced_row(row, header))
+    }
+
     fn read_rows(&mut self, mut rows: &'a [Row]) {
         while let Some(row) = rows.first() {
+            self.is_table_open = self.is_table_open || self.starts_with_item(rows);
             let total =
                 self.header.and_then(|header| parse_total_row(rows, &header, self.is_table_open));
             rows = &rows[total.as_ref().map_or(1, |total| total.row_count)..];
@@ -93,29 +93,14 @@ impl<'a> TableReader<'a> {
         }
     }
 
-    /// Takes the item's description from its own row or from the text above it.
-    fn start_item(&mut self, cells: QuantityRow<'a>, header: Header) -> Option<OpenItem<'a>> {
-        let own_words = Some(clip_to_description(cells.leading_words, &header))
-            .filter(|words| is_description(words, &header));
-        let start_above = find_description_start(&self.text_rows);
-        let start_index = match own_words {
-            None => start_above?,
-            Some(words) if parse_line_number(words).is_some() => self.text_rows.len(),
-            Some(_) => start_above
-                .filter(|&index| {
-                    parse_line_number(&self.text_rows[index].words)
-                        .is_some_and(|number| number.has_period)
-                })
-                .unwrap_or(self.text_rows.len()),
-        };
+    /// Removes the item's description from the held text.
+    fn start_item(&mut self, cells: QuantityRow<'a>, header: Header) -> Option<Item<'a>> {
+        let DescriptionParts { start_index, own_words } =
+            locate_description(&self.text_rows, cells.leading_words, &header)?;
         let rows_above = &self.text_rows[start_index..];
         let page_number = rows_above.first().unwrap_or(&cells.row).page_number;
-        let words: Vec<Word> = rows_above
-            .iter()
-            .flat_map(|row| &row.words)
-            .chain(own_words.unwrap_or_default())
-            .cloned()
-            .collect();
+        let words: Vec<Word> =
+            rows_above.iter().flat_map(|row| &row.words).chain(own_words).cloned().collect();
 
         // Among numbered lines, a row without a number is a note, unless OCR lost the number.
         let is_numbered = parse_line_number(&words).is_some();
@@ -126,41 +111,26 @@ impl<'a> TableReader<'a> {
         }
         self.has_numbered_lines |= is_numbered;
         self.text_rows.truncate(start_index);
-        Some(OpenItem { words, page_number, cells, header })
+        Some(Item { words, page_number, cells, header, can_wrap: !own_words.is_empty() })
     }
 
-    /// Completes the open item and attaches the held text to it, or else to the section.
+    /// Attaches the held text to the latest item, or to the section if it has no item yet.
     fn flush_text(&mut self) {
         let rows = mem::take(&mut self.text_rows);
-        let Some(OpenItem { mut words, page_number, cells, header }) = self.item.take() else {
-            self.sections.current.notes.extend(join_paragraphs(&rows));
-            if self
-                .header
-                .is_some_and(|header| header.has_unit_column || header.pricing == Pricing::Extended)
-            {
-                // These layouts print their headings inside one continuous table.
-                rows.into_iter().for_each(|row| self.sections.add_leading_row(row));
-            }
+        if let Some(item) = self.item.take() {
+            self.sections.current.lines.push(item.into_line(&rows));
             return;
-        };
-        let mut notes = rows.as_slice();
-        let mut above = cells.row;
-        while is_description(cells.leading_words, &header)
-            && let Some((&row, remainder)) = notes.split_first()
-            && let Some(continuation) = find_continuation(row, above, &cells, &header)
-        {
-            words.extend_from_slice(continuation);
-            (above, notes) = (row, remainder);
         }
-        let mut line = build_line(&words, page_number, &cells, &header);
-        line.notes = join_paragraphs(notes);
-        self.sections.current.lines.push(line);
+        self.sections.current.notes.extend(join_paragraphs(&rows));
+        if self.header.is_some_and(|header| header.has_inline_headings()) {
+            rows.into_iter().for_each(|row| self.sections.add_leading_row(row));
+        }
     }
 
     fn read_total(&mut self, total: TotalRow, page_number: u32) {
         self.flush_text();
         self.sections.current.last_page_number = page_number;
-        let amount = Some(total.amount);
+        let amount = total.amount;
         match &total.label {
             TotalLabel::Room(name) => self.sections.close_leaf(name, amount),
             TotalLabel::Area(name) if self.is_table_open => self.sections.close_leaf(name, amount),
@@ -171,16 +141,14 @@ impl<'a> TableReader<'a> {
             TotalLabel::Grand => {
                 let sections = mem::take(&mut self.sections).finish();
                 self.tables.push(ItemTable { sections, total: amount });
+                self.header = None;
             }
         }
         self.is_table_open = matches!(total.label, TotalLabel::Subtotal(_));
     }
 }
 
-fn join_paragraphs(rows: &[&Row]) -> Vec<String> {
-    rows.chunk_by(|above, row| row.is_wrapped_from(above))
-        .map(|paragraph| {
-            paragraph.iter().map(|row| join_words(&row.words)).collect::<Vec<_>>().join(" ")
-        })
-        .collect()
+fn is_priced_row(row: &Row, header: &Header) -> bool {
+    parse_quantity_row(row, header)
+        .is_some_and(|cells| cells.amounts.is_verified && !cells.quantity.is_zero())
 }

@@ -46,6 +46,10 @@ impl<'a> SectionBuilder<'a> {
         self.leading_rows.push(LeadingRow { row, section_index: self.closed.len() });
     }
 
+    pub fn clear_leading_rows(&mut self) {
+        self.leading_rows.clear();
+    }
+
     /// Closes the current section, which has a table of its own.
     pub fn close_leaf(&mut self, name: &str, total: Option<Decimal>) {
         let start_index =
@@ -57,7 +61,7 @@ impl<'a> SectionBuilder<'a> {
         let block_index = rows.iter().position(|row| has_heading(row, name)).unwrap_or(0);
         self.current.roof = read_roof_block(&rows[block_index..]);
         self.current.path =
-            if name.is_empty() { read_unmatched_heading(&rows) } else { vec![name.to_owned()] };
+            if name.is_empty() { read_worksheet_path(&rows) } else { vec![name.to_owned()] };
         self.current.total = total;
         if let Some(index) = heading_index {
             self.leading_rows.truncate(start_index + index);
@@ -90,7 +94,12 @@ impl<'a> SectionBuilder<'a> {
 
     pub fn finish(mut self) -> Vec<Section> {
         if !self.current.lines.is_empty() {
-            self.close_leaf("", None);
+            // No total names this section. Its heading precedes its measurements and wall openings.
+            let mut rows = self.leading_rows.iter().map(|leading| leading.row);
+            let heading =
+                rows.rfind(|row| row.count_amounts() == 0 && !row.key.contains("opensinto"));
+            let name = heading.and_then(|row| row.split_cells().next()).unwrap_or_default();
+            self.close_leaf(&join_words(name), None);
         }
         for Section { path, notes, .. } in &mut self.closed {
             notes.retain(|note| {
@@ -127,10 +136,8 @@ fn is_heading(text: &str, name: &str) -> bool {
         && (to_key(text) == key || plan_name.is_some_and(|(_, name)| to_key(name) == key))
 }
 
-/// Reads the path from the first paragraph of a section whose total has no name or is missing.
-fn read_unmatched_heading(rows: &[&Row]) -> Vec<String> {
-    let measurements_index = rows.iter().position(|row| row.count_amounts() > 0);
-    let rows = &rows[measurements_index.map_or(0, |index| index.saturating_sub(1))..];
+/// Reads the path from the first paragraph of a section whose total has no name.
+fn read_worksheet_path(rows: &[&Row]) -> Vec<String> {
     let paragraph =
         rows.chunk_by(|above, row| row.is_wrapped_from(above)).next().unwrap_or_default();
     let mut path = Vec::new();

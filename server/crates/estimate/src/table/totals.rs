@@ -9,9 +9,14 @@ use crate::layout::Row;
 use crate::number::parse_amount;
 use crate::text::{join_words, match_key, to_key};
 
+const MAX_WRAPPED_ROW_COUNT: usize = 3;
+/// Where base service charges follow the lines, the subtotal comes first and is their sum.
+const GRAND_TOTAL_KEYS: &[&str] = &["lineitemtotals", "lineitemsubtotals"];
+
 pub struct TotalRow {
     pub label: TotalLabel,
-    pub amount: Decimal,
+    /// Absent where Symbility prints only the actual cash value.
+    pub amount: Option<Decimal>,
     /// More than 1 when the label wraps.
     pub row_count: usize,
 }
@@ -31,7 +36,9 @@ pub enum TotalLabel {
 pub fn parse_total_row(rows: &[Row], header: &Header, is_table_open: bool) -> Option<TotalRow> {
     let row_count = count_label_rows(rows);
     let rows = &rows[..row_count];
-    if !rows.iter().any(|row| row.key.contains("total")) {
+    // A note such as `Total: 35.00 LF` is a single cell.
+    let has_cells = rows.iter().any(|row| row.split_cells().count() > 1);
+    if !has_cells || !rows.iter().any(|row| row.key.contains("total")) {
         return None;
     }
     let words: Vec<Word> = rows.iter().flat_map(|row| row.words.clone()).collect();
@@ -39,17 +46,18 @@ pub fn parse_total_row(rows: &[Row], header: &Header, is_table_open: bool) -> Op
     let label_words: Vec<Word> =
         words.into_iter().filter(|word| parse_amount(&word.text).is_none()).collect();
     let total_index = find_total_index(&amounts, header);
-    let (label, index) = if match_key(&label_words, "lineitemtotals").is_some() {
-        (TotalLabel::Grand, total_index.unwrap_or(header.markup_count))
+    let is_grand_total = GRAND_TOTAL_KEYS.iter().any(|key| match_key(&label_words, key).is_some());
+    let (label, index) = if is_grand_total {
+        (TotalLabel::Grand, total_index.or(Some(header.markup_count)))
     } else {
-        (parse_label(&label_words, is_table_open)?, total_index?)
+        (parse_label(&label_words, is_table_open)?, total_index)
     };
-    Some(TotalRow { label, amount: amounts.get(index)?.value, row_count })
+    let amount = index.and_then(|index| amounts.get(index)).map(|amount| amount.value);
+    (amount.is_some() || header.has_unit_column).then_some(TotalRow { label, amount, row_count })
 }
 
 /// The amounts are on one of the rows of a wrapped label.
 fn count_label_rows(rows: &[Row]) -> usize {
-    const MAX_WRAPPED_ROW_COUNT: usize = 3;
     let mut has_amounts = rows[0].count_amounts() > 0;
     let mut row_count = 1;
     for (above, row) in rows.iter().zip(&rows[1..]).take(MAX_WRAPPED_ROW_COUNT) {

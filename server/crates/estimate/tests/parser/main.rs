@@ -1,0 +1,12 @@
+mod actions;
+mod columns;
+mod cover;
+mod documents;
+mod families;
+mod fixture;
+mod properties;
+mod reconciliation;
+mod reports;
+mod rows;
+mod sections;
+mod summaries;

@@ -1,0 +1,54 @@
+//! Builds letter-size PDFs in Courier, whose glyphs are all 0.6 em wide.
+
+use pdf_writer::{Content, Finish, Name, Pdf, Rect, Ref, Str};
+
+pub const FONT_SIZE: f32 = 10.0;
+/// The character code of the `fl` ligature.
+pub const LIGATURE: &str = "\u{1}";
+const FONT_NAME: Name = Name(b"F1");
+
+/// Sets the size in the text matrix, with a font size of 1, as many estimate printers do.
+pub fn draw_text(content: &mut Content, x: f32, y: f32, text: &str) {
+    content.begin_text().set_font(FONT_NAME, 1.0);
+    content.set_text_matrix([FONT_SIZE, 0.0, 0.0, FONT_SIZE, x, y]);
+    content.show(Str(text.as_bytes())).end_text();
+}
+
+pub fn build_pdf(draw: impl FnOnce(&mut Content)) -> Vec<u8> {
+    build_pdf_with(1, 0, draw)
+}
+
+/// Every page has the same content.
+pub fn build_pdf_with(
+    page_count: i32,
+    rotation_degrees: i32,
+    draw: impl FnOnce(&mut Content),
+) -> Vec<u8> {
+    let [catalog_id, tree_id, font_id, content_id] = [1, 2, 3, 4].map(Ref::new);
+    let page_ids = (5..5 + page_count).map(Ref::new);
+    let mut content = Content::new();
+    draw(&mut content);
+
+    let mut pdf = Pdf::new();
+    pdf.catalog(catalog_id).pages(tree_id);
+    pdf.pages(tree_id).kids(page_ids.clone()).count(page_count);
+    let mut font = pdf.type1_font(font_id);
+    font.base_font(Name(b"Courier")).encoding_custom().differences().consecutive(1, [Name(b"fl")]);
+    font.finish();
+    pdf.stream(content_id, &content.finish());
+    for page_id in page_ids {
+        let mut page = pdf.page(page_id);
+        page.parent(tree_id).media_box(Rect::new(0.0, 0.0, 612.0, 792.0));
+        page.rotate(rotation_degrees).contents(content_id);
+        page.resources().fonts().pair(FONT_NAME, font_id);
+    }
+    pdf.finish()
+}
+
+pub fn build_text_pdf(text: &str) -> Vec<u8> {
+    build_pdf(|content| {
+        for (index, row) in text.lines().enumerate() {
+            draw_text(content, 36.0, 740.0 - 1.6 * FONT_SIZE * index as f32, row);
+        }
+    })
+}

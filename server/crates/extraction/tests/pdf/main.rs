@@ -1,0 +1,4 @@
+mod builder;
+mod command;
+mod failures;
+mod words;
