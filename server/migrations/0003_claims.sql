@@ -17,7 +17,7 @@ create table claims (
     claim_number text,
     inbound_email text not null unique,
     status claim_status not null default 'draft',
-    -- The status that a failed analysis or reopening restores.
+    -- The status that reopening restores.
     previous_status claim_status not null default 'draft',
     finding_count integer not null default 0,
     recoverable_total numeric(14, 2) not null default 0,

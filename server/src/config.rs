@@ -41,4 +41,12 @@ pub struct Config {
     /// The domain of the claims' email addresses.
     #[arg(long, env)]
     pub inbound_mail_domain: String,
+
+    #[arg(long, env, default_value = "https://maps.googleapis.com/maps/api/staticmap")]
+    pub static_maps_url: Url,
+    #[arg(long, env, hide_env_values = true)]
+    pub static_maps_key: String,
+    /// The URL signing secret, in base64url.
+    #[arg(long, env, hide_env_values = true)]
+    pub static_maps_secret: String,
 }

@@ -11,8 +11,7 @@ use sqlx::postgres::PgPoolOptions;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 
-use crate::adapters::Adapters;
-use crate::config::Config;
+use crate::addresses::import_bundled_county;
 use crate::http::create_http_server;
 use crate::jobs::{create_queue_client, run_workers};
 use crate::state::AppState;
@@ -21,21 +20,20 @@ use crate::state::AppState;
 const DATABASE_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub struct Application {
-    pub state: AppState,
+    state: AppState,
     http_server: Server,
 }
 
 impl Application {
-    /// Migrates the database and binds the listeners.
+    /// Loads the bundled addresses and binds the listeners.
     pub async fn build(
-        config: Config,
-        adapters: Adapters,
+        state: AppState,
         configure_extra_routes: impl Fn(&mut ServiceConfig) + Clone + Send + 'static,
     ) -> anyhow::Result<Self> {
-        let pool = connect_database(&config.database_url, config.database_pool_size).await?;
-        let listener = TcpListener::bind(config.http_address)
-            .with_context(|| format!("cannot bind HTTP_ADDRESS={}", config.http_address))?;
-        let state = AppState::new(config, pool, adapters)?;
+        import_bundled_county(&state.pool).await?;
+        let http_address = state.config.http_address;
+        let listener = TcpListener::bind(http_address)
+            .with_context(|| format!("cannot bind HTTP_ADDRESS={http_address}"))?;
         let http_server = create_http_server(state.clone(), listener, configure_extra_routes)?;
         Ok(Self { state, http_server })
     }

@@ -5,6 +5,7 @@ use object_store::ObjectStore;
 use sqlx::PgPool;
 
 use crate::adapters::{Adapters, Clock, Mailer};
+use crate::addresses::{AddressLookup, SatelliteRateLimiter, create_satellite_rate_limiter};
 use crate::config::Config;
 use crate::files;
 
@@ -16,6 +17,8 @@ pub struct AppState {
     pub object_store: Arc<dyn ObjectStore>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub address_lookup: Arc<dyn AddressLookup>,
+    pub satellite_rate_limiter: Arc<SatelliteRateLimiter>,
 }
 
 impl AppState {
@@ -26,6 +29,8 @@ impl AppState {
             pool,
             clock: adapters.clock,
             mailer: adapters.mailer,
+            address_lookup: adapters.address_lookup,
+            satellite_rate_limiter: Arc::new(create_satellite_rate_limiter()),
         })
     }
 }

@@ -21,6 +21,9 @@ pub fn create_dev_config(
         parser_path: find_parser_path()?,
         mail_from: "Eavemark <hello@eavemark.example>".parse()?,
         inbound_mail_domain: "in.eavemark.example".to_owned(),
+        static_maps_url: format!("http://{http_address}/dev/satellite").parse()?,
+        static_maps_key: "development".to_owned(),
+        static_maps_secret: "a2V5".to_owned(),
     })
 }
 

@@ -6,7 +6,8 @@ use eavemark_dev::config::create_dev_config;
 use eavemark_dev::demo::seed_demo_account;
 use eavemark_dev::fakes::Fakes;
 use eavemark_dev::routes;
-use eavemark_server::startup::Application;
+use eavemark_server::startup::{Application, connect_database};
+use eavemark_server::state::AppState;
 use eavemark_server::telemetry::initialize_logging;
 use sqlx::Postgres;
 use sqlx::migrate::MigrateDatabase;
@@ -38,13 +39,13 @@ async fn main() -> anyhow::Result<()> {
     let http_address = SocketAddr::new(arguments.api_host, arguments.api_port);
     let config = create_dev_config(arguments.database_url, http_address, "data/files".into())?;
     let fakes = Fakes::default();
+    let pool = connect_database(&config.database_url, config.database_pool_size).await?;
+    let state = AppState::new(config, pool.clone(), fakes.to_adapters(&pool))?;
     let route_fakes = fakes.clone();
-    let application = Application::build(config, fakes.to_adapters(), move |config| {
-        routes::configure(config, &route_fakes)
-    })
-    .await?;
+    let application =
+        Application::build(state.clone(), move |config| routes::configure(config, &route_fakes))
+            .await?;
 
-    let state = application.state.clone();
     let seed_and_announce = async {
         seed_demo_account(&state, &fakes).await?;
         println!("API ready at {}", state.config.public_url);

@@ -7,11 +7,15 @@ use std::sync::Arc;
 
 pub use clock::{Clock, SystemClock};
 pub use mailer::{MailError, Mailer, SmtpMailer};
+use sqlx::PgPool;
+
+use crate::addresses::{AddressLookup, DatabaseAddressLookup};
 
 /// The implementations that an entry point passes to the server.
 pub struct Adapters {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub address_lookup: Arc<dyn AddressLookup>,
 }
 
 /// The settings of the production implementations.
@@ -23,10 +27,11 @@ pub struct AdapterConfig {
 }
 
 impl Adapters {
-    pub fn from_config(config: &AdapterConfig) -> anyhow::Result<Self> {
+    pub fn from_config(config: &AdapterConfig, pool: &PgPool) -> anyhow::Result<Self> {
         Ok(Self {
             clock: Arc::new(SystemClock),
             mailer: Arc::new(SmtpMailer::new(&config.smtp_url)?),
+            address_lookup: Arc::new(DatabaseAddressLookup { pool: pool.clone() }),
         })
     }
 }

@@ -30,9 +30,9 @@ pub enum Outcome {
 
 #[derive(Debug, Clone, Copy)]
 pub enum ClaimEvent {
+    /// Analysis starts and finishes in one transaction, so a failure restores the earlier status.
     StartAnalysis,
     FinishAnalysis,
-    FailAnalysis,
     /// The estimate in use was removed, and the claim has no other.
     RemoveEstimate,
     Open,
@@ -70,9 +70,8 @@ pub fn apply_event(
     let (status, next_reminder_at) = match (state.status, event) {
         (Draft | Analyzed, StartAnalysis) => (Analyzing, None),
         (Analyzing, FinishAnalysis) => (Analyzed, None),
-        (Analyzing, FailAnalysis) => (state.previous_status, None),
-        (Analyzing | Analyzed, RemoveEstimate) => (Draft, None),
-        (_, StartAnalysis | FinishAnalysis | FailAnalysis | RemoveEstimate) => return Some(state),
+        (Analyzed, RemoveEstimate) => (Draft, None),
+        (_, StartAnalysis | FinishAnalysis | RemoveEstimate) => return Some(state),
         (Analyzed, Open) => (Opened, None),
         (_, Send) if is_active => (Sent, Some(followup_at)),
         (Sent, Bounce { status, next_reminder_at }) => (status, next_reminder_at),

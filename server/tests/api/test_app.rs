@@ -30,7 +30,7 @@ pub struct TestApp {
 impl TestApp {
     pub async fn new(pool: PgPool) -> Self {
         let fakes = Fakes::default();
-        Self::with_adapters(pool, fakes.to_adapters(), fakes).await
+        Self::with_adapters(pool.clone(), fakes.to_adapters(&pool), fakes).await
     }
 
     /// For a test that replaces a fake with the production adapter.

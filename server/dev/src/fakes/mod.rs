@@ -1,13 +1,17 @@
 //! Stand-ins for the server's adapters.
 
+mod address_lookup;
 mod clock;
 mod mailer;
 
 use std::sync::Arc;
 
+pub use address_lookup::{SAMPLE_ADDRESS, SampleAddressLookup};
 pub use clock::AdjustableClock;
 use eavemark_server::adapters::Adapters;
+use eavemark_server::addresses::DatabaseAddressLookup;
 pub use mailer::{CapturedMail, RecordingMailer};
+use sqlx::PgPool;
 
 #[derive(Clone, Default)]
 pub struct Fakes {
@@ -16,7 +20,12 @@ pub struct Fakes {
 }
 
 impl Fakes {
-    pub fn to_adapters(&self) -> Adapters {
-        Adapters { clock: self.clock.clone(), mailer: self.mailer.clone() }
+    pub fn to_adapters(&self, pool: &PgPool) -> Adapters {
+        let database_lookup = DatabaseAddressLookup { pool: pool.clone() };
+        Adapters {
+            clock: self.clock.clone(),
+            mailer: self.mailer.clone(),
+            address_lookup: Arc::new(SampleAddressLookup { database_lookup }),
+        }
     }
 }
