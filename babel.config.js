@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    // Zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+  ],
+};

@@ -1,0 +1,3 @@
+export function TrackingControls() {
+  return null;
+}

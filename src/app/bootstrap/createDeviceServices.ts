@@ -1,0 +1,27 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { getLocales } from 'react-native-localize';
+
+import { filePicker } from '../../shared/infrastructure/filePicker';
+import { fileSystem } from '../../shared/infrastructure/fileSystem';
+import { keychain } from '../../shared/infrastructure/keychain';
+import { PdfView } from '../../shared/infrastructure/PdfView';
+import { SatelliteView } from '../../shared/infrastructure/SatelliteView';
+import { sharing } from '../../shared/infrastructure/sharing';
+import type { AppServices } from '../../shared/services';
+
+export function createDeviceServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    languageCode: getLocales()[0].languageCode,
+    keychain,
+    openStorage: createAsyncStorage,
+    subscribeToConnectivity: listener =>
+      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    filePicker,
+    fileSystem,
+    sharing,
+    PdfView,
+    SatelliteView,
+  };
+}

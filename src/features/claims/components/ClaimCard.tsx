@@ -1,0 +1,45 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { NextStep } from './NextStep';
+import { StatusBadge } from './StatusBadge';
+import type { Claim } from '../../../shared/api';
+import { formatMoney, joinDetails, splitAddress } from '../../../shared/format';
+import { CARD_CLASS, Text } from '../../../shared/ui';
+
+export function ClaimCard({ claim, onPress }: { claim: Claim; onPress(): void }) {
+  const { t } = useTranslation('claims');
+  const { street, locality } = splitAddress(claim.address);
+  const cityAndState = locality.replace(/ [\d-]+$/, '');
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={clsx(CARD_CLASS, 'mx-5 gap-2.5 p-4 active:opacity-70')}
+    >
+      <View>
+        <View className="flex-row items-start gap-3">
+          <Text variant="title" className="flex-1" numberOfLines={2}>
+            {street}
+          </Text>
+          <StatusBadge status={claim.status} />
+        </View>
+        <Text variant="secondary" color="muted-foreground" numberOfLines={1}>
+          {joinDetails(cityAndState, claim.carrier_name)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        {claim.status !== 'draft' && (
+          <View>
+            <Text variant="heading">{formatMoney(claim.recoverable_total)}</Text>
+            <Text variant="secondary" color="muted-foreground">
+              {t('recoverable')}
+            </Text>
+          </View>
+        )}
+        <NextStep claim={claim} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,39 @@
+import { ClaimStatus, type Claim } from '../../../shared/api';
+
+export type ClaimFilter = 'all' | ClaimStatus;
+
+export interface FilterOption {
+  filter: ClaimFilter;
+  claimCount: number;
+}
+
+/** Offers only the filters that match a claim, and the selected one. */
+export function listFilterOptions(claims: Claim[], selectedFilter: ClaimFilter): FilterOption[] {
+  const filters: ClaimFilter[] = ['all', ...Object.values(ClaimStatus)];
+  return filters
+    .map(filter => ({
+      filter,
+      claimCount: claims.filter(claim => matchesFilter(claim, filter)).length,
+    }))
+    .filter(option => option.claimCount > 0 || option.filter === selectedFilter);
+}
+
+export function matchesFilter(claim: Claim, filter: ClaimFilter): boolean {
+  return filter === 'all' || claim.status === filter;
+}
+
+export function matchesSearch(claim: Claim, searchText: string): boolean {
+  const fields = [claim.address, claim.client_name, claim.carrier_name, claim.claim_number];
+  const claimText = normalizeForSearch(fields.join(' '));
+  return normalizeForSearch(searchText)
+    .split(/\s+/)
+    .every(word => claimText.includes(word));
+}
+
+/** Removes case, accents and punctuation. */
+function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f.,'’#-]/g, '');
+}

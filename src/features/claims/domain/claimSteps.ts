@@ -1,0 +1,28 @@
+import type { ClaimDetail } from '../../../shared/api';
+import type { ClaimTabName } from '../../../shared/navigation';
+
+export function isStepComplete(claim: ClaimDetail, tab: ClaimTabName): boolean {
+  switch (tab) {
+    case 'Documents':
+      return claim.baseline_document_id !== null;
+    case 'RoofQuestions':
+      return claim.has_roof_profile;
+    case 'Findings':
+      return claim.opened_at !== null;
+    case 'Counter':
+    case 'Photos':
+    case 'Send':
+      return claim.sent_at !== null;
+    case 'Timeline':
+      return false;
+  }
+}
+
+/** The tab that needs attention. */
+export function getInitialTab(claim: ClaimDetail): ClaimTabName {
+  if (claim.opened_at !== null) {
+    return claim.status === 'opened' ? 'Counter' : 'Timeline';
+  }
+  const steps = ['Documents', 'RoofQuestions'] as const;
+  return steps.find(tab => !isStepComplete(claim, tab)) ?? 'Findings';
+}

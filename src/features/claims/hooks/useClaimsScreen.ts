@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { listClaims } from '../../../shared/api';
+import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
+import { useAppNavigation } from '../../../shared/navigation';
+import { queryKeys } from '../../../shared/query';
+import { useAccountQuery } from '../../../shared/session';
+import {
+  listFilterOptions,
+  matchesFilter,
+  matchesSearch,
+  type ClaimFilter,
+} from '../domain/claimFilters';
+
+export function useClaimsScreen() {
+  const navigation = useAppNavigation();
+  const accountQuery = useAccountQuery();
+  const claimsQuery = useQuery({ queryKey: queryKeys.claims, queryFn: () => listClaims() });
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([claimsQuery.refetch(), accountQuery.refetch()]),
+  );
+  const [filter, setFilter] = useState<ClaimFilter>('all');
+  // Null while the search field is hidden.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const claims = claimsQuery.data?.claims ?? [];
+
+  return {
+    claimsQuery,
+    refreshProps,
+    creditBalance: accountQuery.data?.credit_balance,
+    visibleClaims: claims.filter(claim =>
+      searchText === null ? matchesFilter(claim, filter) : matchesSearch(claim, searchText),
+    ),
+    filterBarProps: {
+      options: listFilterOptions(claims, filter),
+      selectedFilter: filter,
+      searchText,
+      onSelectFilter: setFilter,
+      onChangeSearchText: setSearchText,
+    },
+    showClaim: (claimId: string) => navigation.navigate('ClaimDetail', { claimId }),
+    showCredits: () => navigation.navigate('Home', { screen: 'Credits' }),
+    startNewClaim: () => navigation.navigate('NewClaim'),
+  };
+}

@@ -1,0 +1,16 @@
+import { buildClaim, buildOpenedClaim } from '../../../../test/builders/claim';
+import { getInitialTab } from '../domain/claimSteps';
+
+test.each([
+  ['without an estimate', 'Documents', buildClaim()],
+  ['without roof answers', 'RoofQuestions', buildClaim({ baseline_document_id: 'document' })],
+  [
+    'that is analyzed',
+    'Findings',
+    buildClaim({ baseline_document_id: 'document', has_roof_profile: true }),
+  ],
+  ['that is opened', 'Counter', buildOpenedClaim()],
+  ['that is sent', 'Timeline', buildOpenedClaim({ status: 'sent' })],
+])('a claim %s opens on %s', (_, expectedTab, claim) => {
+  expect(getInitialTab(claim)).toBe(expectedTab);
+});

@@ -1,0 +1,3 @@
+export { BuyCreditsScreen } from './screens/BuyCreditsScreen';
+export { CreditsScreen } from './screens/CreditsScreen';
+export function useUnfinishedPurchases() {}

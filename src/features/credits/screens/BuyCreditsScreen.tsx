@@ -1,0 +1,3 @@
+export function BuyCreditsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export { DocumentsScreen } from './screens/DocumentsScreen';
+export { EstimateReviewScreen } from './screens/EstimateReviewScreen';
+export { FileViewerScreen } from './screens/FileViewerScreen';

@@ -1,0 +1,3 @@
+export function EstimateReviewScreen() {
+  return null;
+}

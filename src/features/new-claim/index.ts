@@ -1,0 +1,2 @@
+export { ConfirmPropertyScreen } from './screens/ConfirmPropertyScreen';
+export { NewClaimScreen } from './screens/NewClaimScreen';

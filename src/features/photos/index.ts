@@ -1,0 +1,2 @@
+export { PhotosScreen } from './screens/PhotosScreen';
+export const photoWriteHandler = { kind: 'photo', sendWrite: async () => {} };

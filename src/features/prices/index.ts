@@ -1,0 +1,1 @@
+export { PricesScreen } from './screens/PricesScreen';

@@ -1,0 +1,4 @@
+export function useReminderNotifications() {}
+export function useRequestNotificationPermission() {
+  return async () => {};
+}

@@ -1,0 +1,2 @@
+export { RoofQuestionsScreen } from './screens/RoofQuestionsScreen';
+export const roofProfileWriteHandler = { kind: 'roofProfile', sendWrite: async () => {} };

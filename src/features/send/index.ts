@@ -1,0 +1,2 @@
+export { CounterPreviewScreen } from './screens/CounterPreviewScreen';
+export { SendScreen } from './screens/SendScreen';

@@ -1,0 +1,3 @@
+export function CounterPreviewScreen() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { CompanyDetailsScreen } from './screens/CompanyDetailsScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './generated/client';
+export * from './transfers';

@@ -1,0 +1,4 @@
+export { PermissionNotice } from './PermissionNotice';
+export { StoredImage } from './StoredImage';
+export { useFilePicker } from './useFilePicker';
+export { useFileQuery } from './useFileQuery';

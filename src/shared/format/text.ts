@@ -1,0 +1,10 @@
+/** Joins the parts that are present: "Plano, TX · Lone Prairie Mutual". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Splits at the first comma. `locality` is empty for an address without one. */
+export function splitAddress(address: string): { street: string; locality: string } {
+  const [street, ...rest] = address.split(',');
+  return { street, locality: rest.join(',').trim() };
+}

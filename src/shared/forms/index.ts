@@ -1,0 +1,4 @@
+export { DiscardGuard } from './DiscardGuard';
+export { FormTextField } from './FormTextField';
+export * from './inputProps';
+export * from './schemas';

@@ -1,0 +1,17 @@
+import PdfRendererView from 'react-native-pdf-renderer';
+
+import type { PdfViewProps } from '../services';
+import { useTheme } from '../theme/useTheme';
+
+export function PdfView({ uri, isThumbnail, onPageCount, onError }: PdfViewProps) {
+  const { colors } = useTheme();
+  return (
+    <PdfRendererView
+      source={uri}
+      singlePage={isThumbnail}
+      style={{ backgroundColor: colors.muted }}
+      onPageChange={(_pageIndex, pageCount) => onPageCount?.(pageCount)}
+      onError={onError}
+    />
+  );
+}

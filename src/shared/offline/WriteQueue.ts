@@ -1,0 +1,116 @@
+import { getErrorCode, getErrorMessage, isRefusal } from '../api';
+import type { KeyValueStorage } from '../services';
+
+const STORAGE_KEY = 'writeQueue';
+
+export interface QueuedWrite<Payload = unknown> {
+  kind: string;
+  claimId: string;
+  /** What the write changes. A later write of the same kind and target replaces this one. */
+  targetId: string;
+  /** Must survive a JSON round trip. */
+  payload: Payload;
+  /** The server's message, if it refused the write. The write then waits to be replaced or discarded. */
+  refusalMessage?: string;
+}
+
+/** Stores writes on the phone and sends them in order, so that none is lost without a connection. */
+export class WriteQueue {
+  private writes: QueuedWrite[] = [];
+  private readonly listeners = new Set<() => void>();
+  private isClosed = false;
+  private activeFlush: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly sendWrite: (write: QueuedWrite) => Promise<void>,
+  ) {}
+
+  readonly listWrites = () => this.writes;
+
+  readonly subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Restores the stored writes. */
+  async open(): Promise<void> {
+    this.isClosed = false;
+    await this.setWrites(JSON.parse((await this.storage.getItem(STORAGE_KEY)) ?? '[]'));
+  }
+
+  /** Stores `write`, then tries to send it. */
+  async submitWrite(write: QueuedWrite): Promise<'sent' | 'queued' | 'refused'> {
+    await this.setWrites([...this.writes.filter(other => !hasSameTarget(other, write)), write]);
+    await this.tryFlushWrites();
+    const remainingWrite = this.writes.find(other => hasSameTarget(other, write));
+    if (!remainingWrite) {
+      return 'sent';
+    }
+    return remainingWrite.refusalMessage ? 'refused' : 'queued';
+  }
+
+  discardWrite(write: QueuedWrite): Promise<void> {
+    return this.setWrites(this.writes.filter(other => other !== write));
+  }
+
+  /** Sends the waiting writes, one flush at a time. Rejects if the server is unreachable. */
+  flushWrites(): Promise<void> {
+    const flush = this.activeFlush.then(() => this.sendWaitingWrites());
+    this.activeFlush = Promise.allSettled([flush]);
+    return flush;
+  }
+
+  /** Like `flushWrites`, but leaves a failure to the next flush. */
+  async tryFlushWrites(): Promise<void> {
+    await Promise.allSettled([this.flushWrites()]);
+  }
+
+  /** Stops sending and storing, so that a flush never continues into another user's session. */
+  close(): void {
+    this.isClosed = true;
+  }
+
+  private async sendWaitingWrites(): Promise<void> {
+    const write = this.writes.find(({ refusalMessage }) => !refusalMessage);
+    if (!write || this.isClosed) {
+      return;
+    }
+    try {
+      await this.sendWrite(write);
+      await this.discardWrite(write);
+    } catch (error) {
+      await this.handleFailure(write, error);
+    }
+    await this.sendWaitingWrites();
+  }
+
+  private handleFailure(write: QueuedWrite, error: unknown): Promise<void> {
+    if (!isRefusal(error)) {
+      throw error;
+    }
+    // The claim was deleted, so no screen could show the refusal.
+    if (getErrorCode(error) === 'not_found') {
+      return this.discardWrite(write);
+    }
+    const refusedWrite = { ...write, refusalMessage: getErrorMessage(error) };
+    return this.setWrites(this.writes.map(other => (other === write ? refusedWrite : other)));
+  }
+
+  private async setWrites(writes: QueuedWrite[]): Promise<void> {
+    if (this.isClosed) {
+      return;
+    }
+    this.writes = writes;
+    this.listeners.forEach(listener => listener());
+    await this.storage.setItem(STORAGE_KEY, JSON.stringify(writes));
+  }
+}
+
+function hasSameTarget(first: QueuedWrite, second: QueuedWrite): boolean {
+  return (
+    first.kind === second.kind &&
+    first.claimId === second.claimId &&
+    first.targetId === second.targetId
+  );
+}

@@ -1,0 +1,2 @@
+export type { QueuedWrite } from './WriteQueue';
+export * from './WriteQueueProvider';

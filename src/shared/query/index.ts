@@ -1,0 +1,4 @@
+export { createQueryClient } from './createQueryClient';
+export { persistQueries } from './persistQueries';
+export { invalidateClaim, queryKeys } from './queryKeys';
+export { useClaimMutation } from './useClaimMutation';

@@ -1,0 +1,2 @@
+export { useAccountQuery, useUpdateAccountMutation } from './accountQueries';
+export { SessionProvider, useSession } from './SessionProvider';

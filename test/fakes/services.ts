@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+
+import type {
+  AppServices,
+  Keychain,
+  KeyValueStorage,
+  SatelliteViewProps,
+  StoredSession,
+} from '../../src/shared/services';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Services for a signed-in user. Tests set a mock's result, or read its calls. */
+export function createFakeServices() {
+  const storages: Record<string, KeyValueStorage> = {};
+  const connectivityListeners = new Set<(isOnline: boolean) => void>();
+  const services = {
+    apiUrl: 'https://api.eavemark.example',
+    languageCode: 'en',
+    keychain: createMemoryKeychain({ userId: 'user-1', token: 'token-1' }),
+    openStorage: name => (storages[name] ??= createMemoryStorage()),
+    subscribeToConnectivity(listener) {
+      connectivityListeners.add(listener);
+      listener(true);
+      return () => connectivityListeners.delete(listener);
+    },
+    filePicker: {
+      pickFiles: jest.fn().mockResolvedValue([]),
+      pickPhotos: jest.fn().mockResolvedValue([]),
+      takePhoto: jest.fn().mockResolvedValue([]),
+      openPermissionSettings: jest.fn(),
+    },
+    fileSystem: {
+      createFormDataPart: async () => new Blob(),
+      saveDownload: async (_, name) => ({ uri: `file:///${name}`, name, type: 'application/pdf' }),
+      retainFile: async file => file,
+      deleteFile: jest.fn(),
+      deleteUserFiles: jest.fn(),
+    },
+    sharing: {
+      copyText: jest.fn(),
+      shareText: jest.fn(),
+      shareFile: jest.fn(),
+      composeSms: jest.fn(),
+    },
+    PdfView: () => null,
+    SatelliteView: LoadedSatelliteView,
+  } satisfies AppServices;
+
+  return {
+    ...services,
+    setOnline: (isOnline: boolean) => connectivityListeners.forEach(listener => listener(isOnline)),
+  };
+}
+
+function createMemoryKeychain(session: StoredSession | null): Keychain {
+  return {
+    loadSession: async () => session,
+    async saveSession(newSession) {
+      session = newSession;
+    },
+    async clearSession() {
+      session = null;
+    },
+  };
+}
+
+function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+    getAllKeys: async () => [...values.keys()],
+    clear: async () => values.clear(),
+  };
+}
+
+function LoadedSatelliteView({ onLoad }: SatelliteViewProps) {
+  useEffect(onLoad, [onLoad]);
+  return null;
+}
