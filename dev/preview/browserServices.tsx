@@ -1,4 +1,5 @@
 import { filePicker, fileSystem } from './browserFiles';
+import { notifications } from './browserNotifications';
 import { CanvasPdfView } from './CanvasPdfView';
 import type { AppServices, KeyValueStorage } from '../../src/shared/services';
 
@@ -29,6 +30,7 @@ export const browserServices: AppServices = {
       Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
     composeSms: async (phoneNumber, text) => showDialog(`SMS to ${phoneNumber}`, text),
   },
+  notifications,
   PdfView: CanvasPdfView,
   SatelliteView: ({ url, onLoad, onError }) => (
     <img src={url} alt="" onLoad={onLoad} onError={onError} />

@@ -14,6 +14,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 export function createFakeServices() {
   const storages: Record<string, KeyValueStorage> = {};
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
+  const tapListeners = new Set<(claimId: string) => void>();
   const services = {
     apiUrl: 'https://api.eavemark.example',
     languageCode: 'en',
@@ -43,6 +44,16 @@ export function createFakeServices() {
       shareFile: jest.fn(),
       composeSms: jest.fn(),
     },
+    notifications: {
+      requestPermission: jest.fn().mockResolvedValue(true),
+      hasPermission: jest.fn().mockResolvedValue(true),
+      getPushDevice: jest.fn().mockResolvedValue(null),
+      replaceScheduled: jest.fn().mockResolvedValue(undefined),
+      subscribeToTaps: jest.fn((listener: (claimId: string) => void): (() => void) => {
+        tapListeners.add(listener);
+        return () => tapListeners.delete(listener);
+      }),
+    },
     PdfView: () => null,
     SatelliteView: LoadedSatelliteView,
   } satisfies AppServices;
@@ -50,6 +61,7 @@ export function createFakeServices() {
   return {
     ...services,
     setOnline: (isOnline: boolean) => connectivityListeners.forEach(listener => listener(isOnline)),
+    tapNotification: (claimId: string) => tapListeners.forEach(listener => listener(claimId)),
   };
 }
 

@@ -5,6 +5,7 @@ import { getLocales } from 'react-native-localize';
 import { filePicker } from '../../shared/infrastructure/filePicker';
 import { fileSystem } from '../../shared/infrastructure/fileSystem';
 import { keychain } from '../../shared/infrastructure/keychain';
+import { createNotifications } from '../../shared/infrastructure/notifications';
 import { PdfView } from '../../shared/infrastructure/PdfView';
 import { SatelliteView } from '../../shared/infrastructure/SatelliteView';
 import { sharing } from '../../shared/infrastructure/sharing';
@@ -21,6 +22,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     filePicker,
     fileSystem,
     sharing,
+    notifications: createNotifications(),
     PdfView,
     SatelliteView,
   };

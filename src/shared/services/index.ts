@@ -1,2 +1,3 @@
+export * from './notifications';
 export { ServicesContext, useServices } from './ServicesContext';
 export * from './types';

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Notifications } from './notifications';
+
 /** The native modules and native views. An entry point passes an implementation to `App`. */
 export interface AppServices {
   apiUrl: string;
@@ -13,6 +15,7 @@ export interface AppServices {
   filePicker: FilePicker;
   fileSystem: FileSystem;
   sharing: Sharing;
+  notifications: Notifications;
   PdfView: ComponentType<PdfViewProps>;
   SatelliteView: ComponentType<SatelliteViewProps>;
 }
