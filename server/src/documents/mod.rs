@@ -1,9 +1,19 @@
-pub fn configure(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
-pub fn register_jobs(options: graphile_worker::WorkerOptions) -> graphile_worker::WorkerOptions {
-    options
-}
-pub fn register_ocr_jobs(
-    options: graphile_worker::WorkerOptions,
-) -> graphile_worker::WorkerOptions {
-    options
-}
+//! A claim's documents: intake from every source, parsing, and the contractor's corrections.
+
+mod baseline;
+mod intake;
+mod jobs;
+mod loading;
+mod model;
+mod parser;
+mod queries;
+mod reconciliation;
+mod routes;
+mod service;
+
+pub use intake::{MAX_PHOTOS_PER_DOCUMENT, receive_document};
+pub use jobs::{register_jobs, register_ocr_jobs};
+pub use loading::{are_lines_trusted, load_estimate, load_latest_report};
+pub use model::{DocumentSource, ParseStatus};
+pub use parser::ParserOptions;
+pub use routes::configure;

@@ -1,0 +1,86 @@
+//! Assembles stored rows into estimates, reports and the API's documents.
+
+use estimate::{DocumentContent, Estimate, MeasurementReport};
+use sqlx::types::Json;
+use sqlx::{PgConnection, Result};
+use uuid::Uuid;
+
+use super::model::{Document, ReportOverview};
+use super::queries::{self, DocumentRow};
+use super::reconciliation::{Reconciliation, replace_lines};
+
+/// Returns the estimate with the contractor's corrections, or `None` for any other document.
+pub async fn load_estimate(
+    connection: &mut PgConnection,
+    document_id: Uuid,
+) -> Result<Option<Estimate>> {
+    match queries::find_document(&mut *connection, document_id).await? {
+        Some(row) => assemble_estimate(connection, &row).await,
+        None => Ok(None),
+    }
+}
+
+pub async fn load_latest_report(
+    connection: &mut PgConnection,
+    claim_id: Uuid,
+) -> Result<Option<MeasurementReport>> {
+    let report_ids =
+        queries::list_document_ids(&mut *connection, claim_id, Some("measurement_report")).await?;
+    let Some(&document_id) = report_ids.last() else { return Ok(None) };
+    match queries::find_document(connection, document_id).await?.and_then(|row| row.content) {
+        Some(Json(DocumentContent::MeasurementReport(report))) => Ok(Some(*report)),
+        _ => Ok(None),
+    }
+}
+
+/// Whether a credit may be spent on the estimate: a dropped row would become a false finding.
+pub async fn are_lines_trusted(connection: &mut PgConnection, document_id: Uuid) -> Result<bool> {
+    let document = load_document(connection, document_id).await?;
+    let reconciliation = document.and_then(|document| document.reconciliation);
+    Ok(reconciliation.is_some_and(|reconciliation| reconciliation.is_trusted()))
+}
+
+pub async fn load_document(
+    connection: &mut PgConnection,
+    document_id: Uuid,
+) -> Result<Option<Document>> {
+    let row = queries::find_document(&mut *connection, document_id).await?;
+    let files = queries::list_files(&mut *connection, document_id).await?;
+    let (Some(row), Some(first_file)) = (row, files.first()) else { return Ok(None) };
+    let estimate = assemble_estimate(connection, &row).await?;
+    Ok(Some(Document {
+        id: row.id,
+        claim_id: row.claim_id,
+        source: row.source,
+        file_id: first_file.id,
+        mime: first_file.file_type.mime(),
+        name: first_file.name.clone(),
+        file_ids: files.iter().map(|file| file.id).collect(),
+        page_count: row.page_count,
+        parse_status: row.parse_status,
+        ocr_progress: row.ocr_progress.as_deref().copied(),
+        failure_reason: match row.content.as_deref() {
+            Some(DocumentContent::Failed { failure_reason }) => Some(*failure_reason),
+            _ => None,
+        },
+        reconciliation: estimate.map(|estimate| Reconciliation::new(&estimate, &row)),
+        report: match row.content.as_deref() {
+            Some(DocumentContent::MeasurementReport(report)) => Some(ReportOverview {
+                area_sf: report.measurements.area_sf,
+                pitch_rise: report.measurements.pitch_rise,
+            }),
+            _ => None,
+        },
+        received_at: row.received_at,
+    }))
+}
+
+async fn assemble_estimate(
+    connection: &mut PgConnection,
+    row: &DocumentRow,
+) -> Result<Option<Estimate>> {
+    let Some(DocumentContent::Estimate(estimate)) = row.content.as_deref() else { return Ok(None) };
+    let stored_lines = queries::list_lines(connection, row.id).await?;
+    let lines = stored_lines.into_iter().map(|stored| stored.line).collect();
+    Ok(Some(replace_lines(*estimate.clone(), lines)))
+}

@@ -1,0 +1,5 @@
+mod documents;
+mod lines;
+
+pub use documents::*;
+pub use lines::*;
