@@ -93,11 +93,7 @@ fn count_columns_by_position(
     let declared_index = declared_price_count + header.markup_count;
     let total_index = find_total_index(amounts, header)
         .or((declared_index < amounts.len()).then_some(declared_index))?;
-    let price_count = total_index
-        .saturating_sub(header.markup_count)
-        .max(1)
-        .min(declared_price_count)
-        .min(total_index);
+    let price_count = total_index.saturating_sub(header.markup_count).min(declared_price_count);
     Some((price_count, total_index - price_count))
 }
 

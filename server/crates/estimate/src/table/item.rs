@@ -43,18 +43,18 @@ impl Item<'_> {
         if !self.can_wrap || !is_wrapped {
             return None;
         }
-        // Only another cell has wrapped, such as a rounded quantity or a coverage name.
+        // Other cells wrap too, such as a rounded quantity or a coverage name.
         let quantity = &cells.trailing_words[0];
-        if row.left() >= quantity.left.min(header.quantity.left) - row.font_size {
-            return Some(&[]);
-        }
+        let column_right = quantity.left.min(header.quantity.left) - row.font_size;
+        let own_cells = row.split_cells().take_while(|cell| cell[0].left < column_right);
+        let word_count: usize = own_cells.map(<[Word]>::len).sum();
+        let words = clip_to_description(&row.words[..word_count], header);
+
+        let runs_under_amounts = words.iter().any(|word| word.right > quantity.right);
         // Recognized baselines are too imprecise to decide by spacing alone.
-        if row.source == TextSource::Ocr && fits_on_last_row(&self.words, &row.words[0]) {
-            return None;
-        }
-        // A note runs on under the amounts.
-        let words = clip_to_description(row.split_cells().next()?, header);
-        words.iter().all(|word| word.right <= quantity.right).then_some(words)
+        let starts_paragraph = row.source == TextSource::Ocr
+            && words.first().is_some_and(|word| fits_on_last_row(&self.words, word));
+        (!runs_under_amounts && !starts_paragraph).then_some(words)
     }
 
     fn build_line(&self, notes: Vec<String>) -> EstimateLine {

@@ -111,3 +111,14 @@ fn base_service_charges_are_not_part_of_the_line_item_total() {
 
     assert_eq!(estimate.summary.line_item_total, Some(dec!(306.00)));
 }
+
+#[test]
+fn tax_does_not_stand_in_for_an_unreadable_price() {
+    let estimate = parse_ocr_table(
+        "
+ 1. Drip edge                100.00 LF        ####   6.00    306.00   (50.00)    256.00",
+    );
+
+    assert_eq!(estimate.lines[0].unit_price, None);
+    assert!(estimate.lines[0].is_unverified);
+}

@@ -180,3 +180,14 @@ fn line_below_a_lost_header_is_read() {
         ]
     );
 }
+
+#[test]
+fn wide_space_does_not_end_a_wrapped_description() {
+    let estimate = parse_table(
+        "
+ 1. Drip edge                100.00 LF        3.00   6.00    306.00   (50.00)    256.00
+~- aluminum,   painted",
+    );
+
+    assert_eq!(estimate.lines[0].description, "Drip edge - aluminum, painted");
+}
