@@ -9,8 +9,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::state::AppState;
 use crate::{
-    analysis, auth, client_links, comparisons, credits, documents, files, inbound_mail, reminders,
-    revisions,
+    auth, client_links, comparisons, credits, documents, files, inbound_mail, reminders, revisions,
 };
 
 const SCHEMA: &str = "graphile_worker";
@@ -24,7 +23,6 @@ const RESTART_DELAY: Duration = Duration::from_secs(1);
 
 pub fn register_general_jobs(options: WorkerOptions) -> WorkerOptions {
     [
-        analysis::register_jobs,
         auth::register_jobs,
         client_links::register_jobs,
         comparisons::register_jobs,

@@ -35,12 +35,17 @@ pub async fn store_file(
         size_bytes: content.len() as i32,
         sha256: sha256.as_ref().to_vec(),
     };
+    let path = get_object_path(file.id);
     state
         .object_store
-        .put(&get_object_path(file.id), content.into())
+        .put(&path, content.into())
         .await
         .context("cannot write to the object store")?;
-    queries::insert_file(&state.pool, user_id, &file, state.clock.now()).await?;
+    if let Err(error) = queries::insert_file(&state.pool, user_id, &file, state.clock.now()).await {
+        // The account was deleted during the upload, or the database is unreachable.
+        state.object_store.delete(&path).await.context("cannot delete from the object store")?;
+        return Err(error.into());
+    }
     Ok(file)
 }
 

@@ -11,8 +11,7 @@ export function useFileQuery(fileId: string) {
     queryKey: queryKeys.file(fileId),
     async queryFn() {
       const content = await runTransfer(options => downloadFile(fileId, options));
-      const extension = content.type.split('/')[1];
-      return fileSystem.saveDownload(content, `${fileId}.${extension}`);
+      return fileSystem.saveDownload(content, fileId);
     },
     staleTime: 'static',
   });
