@@ -4,7 +4,7 @@ use std::sync::Arc;
 use object_store::ObjectStore;
 use sqlx::PgPool;
 
-use crate::adapters::{Adapters, Clock, Mailer};
+use crate::adapters::{Adapters, Clock, Mailer, Notifier, ReceiptVerifier};
 use crate::addresses::{AddressLookup, SatelliteRateLimiter, create_satellite_rate_limiter};
 use crate::config::Config;
 use crate::files;
@@ -17,6 +17,8 @@ pub struct AppState {
     pub object_store: Arc<dyn ObjectStore>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub notifier: Arc<dyn Notifier>,
+    pub receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub address_lookup: Arc<dyn AddressLookup>,
     pub satellite_rate_limiter: Arc<SatelliteRateLimiter>,
 }
@@ -29,6 +31,8 @@ impl AppState {
             pool,
             clock: adapters.clock,
             mailer: adapters.mailer,
+            notifier: adapters.notifier,
+            receipt_verifier: adapters.receipt_verifier,
             address_lookup: adapters.address_lookup,
             satellite_rate_limiter: Arc::new(create_satellite_rate_limiter()),
         })

@@ -1,4 +1,4 @@
-use sqlx::{PgConnection, PgExecutor, Result, query, query_as};
+use sqlx::{PgConnection, PgExecutor, Result, query, query_as, query_scalar};
 use supplement::Language;
 use time::OffsetDateTime;
 use uuid::Uuid;
@@ -65,5 +65,43 @@ pub async fn add_credits(
     )
     .execute(executor)
     .await?;
+    Ok(())
+}
+
+pub async fn is_user_registered(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<bool> {
+    query_scalar!(r#"select exists (select from users where id = $1) as "exists!""#, user_id)
+        .fetch_one(executor)
+        .await
+}
+
+pub async fn update_logo(executor: impl PgExecutor<'_>, user: &User) -> Result<()> {
+    query!("update users set logo_file_id = $2 where id = $1", user.id, user.logo_file_id)
+        .execute(executor)
+        .await?;
+    Ok(())
+}
+
+/// Unlike [`lock_user`], also blocks the insertion of rows that reference the user.
+pub async fn lock_user_exclusively(transaction: &mut PgConnection, user_id: Uuid) -> Result<()> {
+    query!("select from users where id = $1 for update", user_id).execute(transaction).await?;
+    Ok(())
+}
+
+pub async fn list_file_ids(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<Vec<Uuid>> {
+    query_scalar!("select id from files where user_id = $1", user_id).fetch_all(executor).await
+}
+
+pub async fn delete_claims(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<()> {
+    query!("delete from claims where user_id = $1", user_id).execute(executor).await?;
+    Ok(())
+}
+
+pub async fn delete_sign_in_codes(executor: impl PgExecutor<'_>, email: &str) -> Result<()> {
+    query!("delete from sign_in_codes where email = $1", email).execute(executor).await?;
+    Ok(())
+}
+
+pub async fn delete_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<()> {
+    query!("delete from users where id = $1", user_id).execute(executor).await?;
     Ok(())
 }

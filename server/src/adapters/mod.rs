@@ -2,12 +2,19 @@
 
 mod clock;
 mod mailer;
+mod notifier;
+mod stores;
 
 use std::sync::Arc;
 
 pub use clock::{Clock, SystemClock};
 pub use mailer::{MailError, Mailer, SmtpMailer};
+pub use notifier::{Notifier, PushDevice, PushEnvironment, PushError, PushMessage};
 use sqlx::PgPool;
+pub use stores::{
+    PurchaseProvider, ReceiptVerifier, StoreError, StoreNotification, StorePrice, StoreReceipt,
+    StoreResult, StoreTransaction, TransactionState,
+};
 
 use crate::addresses::{AddressLookup, DatabaseAddressLookup};
 
@@ -15,6 +22,8 @@ use crate::addresses::{AddressLookup, DatabaseAddressLookup};
 pub struct Adapters {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub notifier: Arc<dyn Notifier>,
+    pub receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub address_lookup: Arc<dyn AddressLookup>,
 }
 
@@ -31,6 +40,8 @@ impl Adapters {
         Ok(Self {
             clock: Arc::new(SystemClock),
             mailer: Arc::new(SmtpMailer::new(&config.smtp_url)?),
+            notifier: Arc::new(notifier::DisabledNotifier),
+            receipt_verifier: Arc::new(stores::DisabledStores),
             address_lookup: Arc::new(DatabaseAddressLookup { pool: pool.clone() }),
         })
     }

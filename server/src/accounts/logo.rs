@@ -1,0 +1,73 @@
+//! The company logo that the counter PDF prints.
+
+use std::io::Cursor;
+
+use anyhow::Context;
+use image::ImageFormat;
+use uuid::Uuid;
+
+use super::{User, queries};
+use crate::error::{ApiError, ApiResult};
+use crate::files::{self, FileType};
+use crate::photos::decode_upright_image;
+use crate::state::AppState;
+
+const MAX_SIDE_PIXELS: u32 = 600;
+
+/// Stores a resized copy of the uploaded file as the logo, and deletes the upload.
+pub async fn set_logo(state: &AppState, user_id: Uuid, upload_id: Uuid) -> ApiResult<User> {
+    let upload = files::get_owned_file(&state.pool, user_id, upload_id).await?;
+    if upload.file_type == FileType::Pdf {
+        return Err(ApiError::UnsupportedMediaType("logo_not_image"));
+    }
+    let content = files::read_file(state, upload_id).await?;
+    let png = tokio::task::spawn_blocking(move || encode_logo(&content))
+        .await
+        .context("logo encoding task failed")??;
+    let logo = files::store_file(state, user_id, None, png).await?;
+    let result = replace_logo(state, user_id, Some(logo.id), vec![upload_id]).await;
+    if result.is_err() {
+        files::delete_files(state, &mut *state.pool.acquire().await?, vec![logo.id]).await?;
+    }
+    result
+}
+
+pub async fn delete_logo(state: &AppState, user_id: Uuid) -> ApiResult<User> {
+    replace_logo(state, user_id, None, Vec::new()).await
+}
+
+/// Returns an upright PNG without metadata. PNG keeps a transparent background.
+fn encode_logo(content: &[u8]) -> ApiResult<Vec<u8>> {
+    let image = decode_upright_image(content, MAX_SIDE_PIXELS)?.into_rgba8();
+    let mut png = Cursor::new(Vec::new());
+    image.write_to(&mut png, ImageFormat::Png).context("cannot encode the logo")?;
+    Ok(png.into_inner())
+}
+
+async fn replace_logo(
+    state: &AppState,
+    user_id: Uuid,
+    logo_file_id: Option<Uuid>,
+    mut obsolete_file_ids: Vec<Uuid>,
+) -> ApiResult<User> {
+    let mut transaction = state.pool.begin().await?;
+    let mut user = queries::lock_user(&mut transaction, user_id).await?;
+    obsolete_file_ids.extend(user.logo_file_id);
+    user.logo_file_id = logo_file_id;
+    queries::update_logo(&mut *transaction, &user).await?;
+    files::delete_files(state, &mut transaction, obsolete_file_ids)
+        .await
+        .map_err(convert_deletion_error)?;
+    transaction.commit().await?;
+    Ok(user)
+}
+
+/// A foreign key refuses the deletion of an upload that a claim uses.
+fn convert_deletion_error(error: anyhow::Error) -> ApiError {
+    match error.downcast_ref() {
+        Some(sqlx::Error::Database(cause)) if cause.is_foreign_key_violation() => {
+            ApiError::Conflict("logo_file_in_use")
+        }
+        _ => error.into(),
+    }
+}

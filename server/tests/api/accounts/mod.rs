@@ -1,0 +1,3 @@
+mod deletion;
+mod logo;
+mod settings;
