@@ -16,17 +16,23 @@ import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permis
 
 import { PermissionDeniedError, type FilePicker, type LocalFile } from '../services';
 
-const CAMERA_PERMISSION =
-  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+// `types.images` includes HEIC, which the file browser does not convert and the server refuses.
+const IMAGE_TYPES =
+  Platform.OS === 'ios' ? ['public.jpeg', 'public.png'] : ['image/jpeg', 'image/png'];
 
-// `compatible` converts HEIC to JPEG. Photos keep their full size, which OCR needs.
-const PHOTO_OPTIONS = { mediaType: 'photo', assetRepresentationMode: 'compatible' } as const;
+// iOS can return HEIC bytes even in `compatible` mode, and encodes them as JPEG only if `quality`
+// is below 1. Photos keep their full size, which OCR needs.
+const PHOTO_OPTIONS = {
+  mediaType: 'photo',
+  assetRepresentationMode: 'compatible',
+  quality: 0.9,
+} as const;
 
 export const filePicker: FilePicker = {
   async pickFiles({ allowsPdf, allowsMultiple }) {
     try {
       const files = await pick({
-        type: allowsPdf ? [types.pdf, types.images] : [types.images],
+        type: allowsPdf ? [types.pdf, ...IMAGE_TYPES] : IMAGE_TYPES,
         allowMultiSelection: allowsMultiple,
       });
       return await Promise.all(files.map(copyToCache));
@@ -50,7 +56,8 @@ export const filePicker: FilePicker = {
   },
 
   async takePhoto() {
-    if ((await request(CAMERA_PERMISSION)) !== RESULTS.GRANTED) {
+    // Android opens the phone's camera app, which needs no permission.
+    if (Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.GRANTED) {
       throw new PermissionDeniedError('camera');
     }
     return toLocalFiles(await launchCamera(PHOTO_OPTIONS));

@@ -13,6 +13,14 @@ import type { FileSystem } from '../services';
 const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/downloads`;
 const RETAINED_DIRECTORY = `${DocumentDirectoryPath}/retained`;
 
+/** `signature` is the start of the file in base64. */
+const IMAGE_FORMATS = [
+  { signature: '/9j/', type: 'image/jpeg', extension: 'jpg' },
+  { signature: 'iVBORw', type: 'image/png', extension: 'png' },
+];
+/** The server's only other format. A PDF can have bytes before its signature. */
+const PDF_FORMAT = { type: 'application/pdf', extension: 'pdf' };
+
 export const fileSystem: FileSystem = {
   async createFormDataPart(file) {
     // React Native's FormData streams a `{ uri, name, type }` object where the web takes a Blob.
@@ -20,9 +28,14 @@ export const fileSystem: FileSystem = {
   },
 
   async saveDownload(content, name) {
-    const path = await createUniquePath(DOWNLOAD_DIRECTORY, name);
-    await writeFile(path, await encodeBase64(content), 'base64');
-    return { uri: toUri(path), name, type: content.type };
+    const base64 = await encodeBase64(content);
+    // `content.type` is empty on Android.
+    const { type, extension } =
+      IMAGE_FORMATS.find(({ signature }) => base64.startsWith(signature)) ?? PDF_FORMAT;
+    const fileName = `${name.replace(/\.\w+$/, '')}.${extension}`;
+    const path = await createUniquePath(DOWNLOAD_DIRECTORY, fileName);
+    await writeFile(path, base64, 'base64');
+    return { uri: toUri(path), name: fileName, type };
   },
 
   async retainFile(file, userId) {
