@@ -10,17 +10,30 @@ case $(uname) in
   *) hermesc=node_modules/hermes-compiler/hermesc/linux64-bin/hermesc ;;
 esac
 
+# Reads an indexed source map, and prints its sources relative to the repository.
+list_sources() {
+  node --print 'JSON.parse(fs.readFileSync(0)).sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative(".", source))
+    .join("\n")'
+}
+
 mkdir -p "$output_directory"
 # One platform at a time: each load of metro.config.js empties NativeWind's compiled CSS.
 for platform in ios android; do
   bundle=$output_directory/$platform.jsbundle
   npx react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
-    --bundle-output "$bundle" --sourcemap-output "$bundle.map" --sourcemap-sources-root "$PWD"
+    --bundle-output "$bundle" --sourcemap-output "$bundle.map"
 
-  sources=$(node --print 'JSON.parse(fs.readFileSync(0)).sources.join("\n")' <"$bundle.map")
+  sources=$(list_sources <"$bundle.map")
   grep --quiet '^src/app/App.tsx$' <<<"$sources"
   if grep -E '^(dev|test|e2e)/|^src/.*/tests/' <<<"$sources"; then
     echo "The release bundle contains the development files above: platform=$platform" >&2
+    exit 1
+  fi
+
+  if ! grep --quiet --fixed-strings '"bg-primary":' "$bundle"; then
+    echo "The release bundle lacks NativeWind's compiled styles: platform=$platform" >&2
     exit 1
   fi
 
