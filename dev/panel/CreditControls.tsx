@@ -1,10 +1,15 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { sendRequest } from '../../src/shared/api/httpClient';
 import { queryKeys } from '../../src/shared/query';
-import { Button, SectionLabel } from '../../src/shared/ui';
+import { useServices } from '../../src/shared/services';
+import { Button, Chip, SectionLabel } from '../../src/shared/ui';
+import { FAKE_OUTCOMES, FakeStore, type FakeOutcome } from '../../test/fakes/FakeStore';
 
 export function CreditControls() {
+  const { billing } = useServices();
   const queryClient = useQueryClient();
   const grant = useMutation({
     mutationFn: () =>
@@ -20,6 +25,34 @@ export function CreditControls() {
         isPending={grant.isPending}
         onPress={() => grant.mutate()}
       />
+      {billing instanceof FakeStore && <OutcomeChips store={billing} />}
+    </>
+  );
+}
+
+function OutcomeChips({ store }: { store: FakeStore }) {
+  const queryClient = useQueryClient();
+  const [selectedOutcome, setSelectedOutcome] = useState(store.nextOutcome);
+
+  function selectOutcome(outcome: FakeOutcome) {
+    store.nextOutcome = outcome;
+    setSelectedOutcome(outcome);
+    queryClient.resetQueries({ queryKey: queryKeys.creditPacks });
+  }
+
+  return (
+    <>
+      <SectionLabel label="Outcome of the next purchase" />
+      <View className="flex-row flex-wrap gap-2">
+        {FAKE_OUTCOMES.map(outcome => (
+          <Chip
+            key={outcome}
+            label={outcome}
+            isSelected={outcome === selectedOutcome}
+            onPress={() => selectOutcome(outcome)}
+          />
+        ))}
+      </View>
     </>
   );
 }

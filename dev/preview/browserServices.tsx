@@ -2,6 +2,7 @@ import { filePicker, fileSystem } from './browserFiles';
 import { notifications } from './browserNotifications';
 import { CanvasPdfView } from './CanvasPdfView';
 import type { AppServices, KeyValueStorage } from '../../src/shared/services';
+import { FakeStore } from '../../test/fakes/FakeStore';
 
 const SESSION_KEY = 'session';
 
@@ -30,6 +31,7 @@ export const browserServices: AppServices = {
       Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
     composeSms: async (phoneNumber, text) => showDialog(`SMS to ${phoneNumber}`, text),
   },
+  billing: new FakeStore(),
   notifications,
   PdfView: CanvasPdfView,
   SatelliteView: ({ url, onLoad, onError }) => (

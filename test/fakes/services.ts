@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { FakeStore } from './FakeStore';
 import type {
   AppServices,
   Keychain,
@@ -44,6 +45,7 @@ export function createFakeServices() {
       shareFile: jest.fn(),
       composeSms: jest.fn(),
     },
+    billing: new FakeStore(),
     notifications: {
       requestPermission: jest.fn().mockResolvedValue(true),
       hasPermission: jest.fn().mockResolvedValue(true),

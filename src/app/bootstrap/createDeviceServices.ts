@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { getLocales } from 'react-native-localize';
 
+import { billing } from '../../shared/infrastructure/billing';
 import { filePicker } from '../../shared/infrastructure/filePicker';
 import { fileSystem } from '../../shared/infrastructure/fileSystem';
 import { keychain } from '../../shared/infrastructure/keychain';
@@ -22,6 +23,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     filePicker,
     fileSystem,
     sharing,
+    billing,
     notifications: createNotifications(),
     PdfView,
     SatelliteView,

@@ -1,3 +1,3 @@
+export { useUnfinishedPurchases } from './hooks/useUnfinishedPurchases';
 export { BuyCreditsScreen } from './screens/BuyCreditsScreen';
 export { CreditsScreen } from './screens/CreditsScreen';
-export function useUnfinishedPurchases() {}

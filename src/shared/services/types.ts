@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { Notifications } from './notifications';
 
 /** The native modules and native views. An entry point passes an implementation to `App`. */
@@ -15,6 +16,7 @@ export interface AppServices {
   filePicker: FilePicker;
   fileSystem: FileSystem;
   sharing: Sharing;
+  billing: Billing;
   notifications: Notifications;
   PdfView: ComponentType<PdfViewProps>;
   SatelliteView: ComponentType<SatelliteViewProps>;
@@ -65,7 +67,7 @@ export interface FilePicker {
 
 export interface FileSystem {
   createFormDataPart(file: LocalFile): Promise<Blob>;
-  /** Writes a downloaded file to the cache, where a viewer or the share sheet can read it. */
+  /** Writes a PDF or an image to the cache, where a viewer or the share sheet can read it. */
   saveDownload(content: Blob, name: string): Promise<LocalFile>;
   /** Copies a picked file to a directory that the system never purges. */
   retainFile(file: LocalFile, userId: string): Promise<LocalFile>;

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { HistoryRow } from './HistoryRow';
+import { PackList } from './PackList';
+import { SectionError, SectionSkeleton } from './SectionStates';
+import { AmountPanel, Card, QueryView, SectionLabel, Text } from '../../../shared/ui';
+import type { CreditsModel } from '../hooks/useCreditsScreen';
+
+/** The balance and the packs, as the header of the virtualized history. */
+export function CreditsView({
+  accountQuery,
+  historyQuery,
+  refreshProps,
+  ...packListProps
+}: CreditsModel) {
+  const { t } = useTranslation(['credits', 'common']);
+  const entries = historyQuery.data ?? [];
+  return (
+    <QueryView query={accountQuery}>
+      {user => (
+        <FlatList
+          data={entries}
+          renderItem={({ item, index }) => (
+            <HistoryRow entry={item} isFirst={index === 0} isLast={index === entries.length - 1} />
+          )}
+          ListHeaderComponent={
+            <View className="gap-3 pb-3">
+              <AmountPanel
+                label={t('balance')}
+                amount={t('common:creditCount', { count: user.credit_balance })}
+                caption={t('explanation')}
+              />
+              <SectionLabel label={t('packs.title')} />
+              <PackList userId={user.id} {...packListProps} />
+              <SectionLabel label={t('history.title')} />
+            </View>
+          }
+          ListEmptyComponent={<HistoryPlaceholder historyQuery={historyQuery} />}
+          contentContainerClassName="px-5 pb-12 pt-2"
+          {...refreshProps}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function HistoryPlaceholder({ historyQuery }: Pick<CreditsModel, 'historyQuery'>) {
+  const { t } = useTranslation(['credits', 'common']);
+  if (historyQuery.data) {
+    return (
+      <Card>
+        <Text variant="secondary" color="muted-foreground">
+          {t('history.empty')}
+        </Text>
+      </Card>
+    );
+  }
+  return historyQuery.isError ? (
+    <SectionError
+      query={historyQuery}
+      title={t('common:loadFailed')}
+      message={t('common:unexpectedError')}
+    />
+  ) : (
+    <SectionSkeleton />
+  );
+}

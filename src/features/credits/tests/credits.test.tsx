@@ -1,0 +1,176 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildPurchase, stubCredits } from '../../../../test/builders/credits';
+import { buildUser } from '../../../../test/builders/user';
+import type { FakeOutcome } from '../../../../test/fakes/FakeStore';
+import { createFakeServices } from '../../../../test/fakes/services';
+import { listRequestBodies, mockApi, stubError, stubResponse } from '../../../../test/mockApi';
+import { pressButton, renderApp } from '../../../../test/renderApp';
+
+const BUY_LABEL = 'Buy 5 credits for $119.99';
+
+async function renderCredits(nextOutcome: FakeOutcome = 'succeeded') {
+  const services = createFakeServices();
+  services.billing.nextOutcome = nextOutcome;
+  await renderApp(services);
+  await userEvent.press(await screen.findByLabelText('Credits'));
+  return services;
+}
+
+beforeEach(() => {
+  stubCredits();
+  stubResponse('POST', '/purchases', buildPurchase());
+});
+
+test('a pack shows its price per claim', async () => {
+  await renderCredits();
+
+  expect(await screen.findByText('$24.00 a claim')).toBeOnTheScreen();
+});
+
+test('the history lists refunds, spends and purchases', async () => {
+  const purchase = buildPurchase();
+  const { created_at } = purchase;
+  stubCredits([
+    { kind: 'refund', id: 'refund-1', purchase_id: purchase.id, deducted_count: 4, created_at },
+    {
+      kind: 'spend',
+      id: 'spend-1',
+      claim_id: 'claim-1',
+      claim_address: '117 Cedar Bluff Ct, Moore, OK',
+      created_at,
+    },
+    { kind: 'purchase', ...purchase },
+  ]);
+
+  await renderCredits();
+
+  const [refundRow, spendRow, purchaseRow] = await screen.findAllByRole('listitem');
+  expect(refundRow).toHaveTextContent(/Purchase refunded.*−4/);
+  expect(spendRow).toHaveTextContent(/Opened 117 Cedar Bluff Ct.*−1/);
+  expect(purchaseRow).toHaveTextContent(/5 credits.*\$119\.99.*Succeeded/);
+});
+
+test('a succeeded purchase shows the new balance', async () => {
+  await renderCredits();
+  await screen.findByLabelText(BUY_LABEL);
+  stubResponse('GET', '/account', buildUser({ credit_balance: 10 }));
+
+  await pressButton(BUY_LABEL);
+
+  expect(await screen.findByText('10 credits')).toBeOnTheScreen();
+});
+
+test('a purchase submits a receipt bound to the user', async () => {
+  await renderCredits();
+
+  await pressButton(BUY_LABEL);
+
+  await screen.findByText('5 credits added');
+  expect(listRequestBodies('POST', '/purchases')).toEqual([
+    { provider: 'app_store', product_id: 'credits_5', receipt: expect.stringContaining('user-1') },
+  ]);
+});
+
+test('a succeeded purchase is finished in the store', async () => {
+  const { billing } = await renderCredits();
+
+  await pressButton(BUY_LABEL);
+
+  await screen.findByText('5 credits added');
+  expect(billing.unfinishedTransactions).toEqual([]);
+});
+
+test('a pending purchase shows a spinner and stays unfinished', async () => {
+  stubResponse('POST', '/purchases', buildPurchase({ status: 'pending' }));
+  const { billing } = await renderCredits('pending');
+
+  await pressButton(BUY_LABEL);
+
+  await screen.findByText('Confirming your payment');
+  expect(screen.getByLabelText(BUY_LABEL)).toBeBusy();
+  expect(billing.unfinishedTransactions).toHaveLength(1);
+});
+
+test('a pending purchase is polled until it succeeds', async () => {
+  stubResponse('POST', '/purchases', buildPurchase({ status: 'pending' }));
+  await renderCredits('pending');
+  await pressButton(BUY_LABEL);
+  await screen.findByText('Confirming your payment');
+
+  stubResponse('POST', '/purchases', buildPurchase());
+
+  expect(await screen.findByText('5 credits added')).toBeOnTheScreen();
+});
+
+test('a failed purchase shows the message of the provider', async () => {
+  const purchase = buildPurchase({ status: 'failed', failure_message: 'Your card has expired.' });
+  stubResponse('POST', '/purchases', purchase);
+  await renderCredits('failed');
+
+  await pressButton(BUY_LABEL);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Your card has expired\./);
+});
+
+test('a refused receipt shows the reason and stays unfinished', async () => {
+  const message = 'This purchase belongs to another account.';
+  stubError('POST', '/purchases', 409, { code: 'receipt_of_other_account', message });
+  const { billing } = await renderCredits();
+
+  await pressButton(BUY_LABEL);
+
+  await screen.findByText(message);
+  expect(billing.unfinishedTransactions).toHaveLength(1);
+});
+
+test('a server outage after payment shows the purchase as pending', async () => {
+  stubError('POST', '/purchases', 500, { code: 'internal', message: 'Something went wrong.' });
+  await renderCredits();
+
+  await pressButton(BUY_LABEL);
+
+  expect(await screen.findByText('Confirming your payment')).toBeOnTheScreen();
+});
+
+test('a connection failure after payment keeps the purchase', async () => {
+  mockApi.onPost('/purchases').networkError();
+  const { billing } = await renderCredits();
+
+  await pressButton(BUY_LABEL);
+
+  await screen.findByText(/Your purchase is saved/);
+  expect(billing.unfinishedTransactions).toHaveLength(1);
+});
+
+test.each([
+  ['canceled', 'Purchase canceled'],
+  ['deferred', 'Sent for approval'],
+] as const)('a %s purchase submits no receipt', async (outcome, expectedTitle) => {
+  await renderCredits(outcome);
+
+  await pressButton(BUY_LABEL);
+
+  await screen.findByText(expectedTitle);
+  expect(listRequestBodies('POST', '/purchases')).toEqual([]);
+});
+
+test('Retry loads the packs after the store was unavailable', async () => {
+  const { billing } = await renderCredits('unavailable');
+  await screen.findByText('The store isn’t available');
+  billing.nextOutcome = 'succeeded';
+
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText(BUY_LABEL)).toBeOnTheScreen();
+});
+
+test('buying needs a connection', async () => {
+  const services = await renderCredits();
+  await screen.findByLabelText(BUY_LABEL);
+
+  await act(() => services.setOnline(false));
+
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.getByLabelText(BUY_LABEL)).toBeDisabled();
+});
