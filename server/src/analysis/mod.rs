@@ -1,13 +1,12 @@
-pub fn configure(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
-pub fn register_jobs(options: graphile_worker::WorkerOptions) -> graphile_worker::WorkerOptions {
-    options
-}
+//! Runs the supplement rules on a claim, and reports the findings that are free to see.
 
-/// Brings the counter of `claim`, which `transaction` has locked, up to date with its inputs.
-pub async fn analyze_claim(
-    _state: &crate::state::AppState,
-    _transaction: &mut sqlx::PgConnection,
-    _claim: &mut crate::claims::Claim,
-) -> crate::error::ApiResult<()> {
-    Ok(())
-}
+mod findings;
+mod inputs;
+mod queries;
+mod routes;
+mod service;
+
+pub use findings::{AnalysisBlocker, find_blocker};
+pub use inputs::ClaimDocuments;
+pub use routes::configure;
+pub use service::analyze_claim;

@@ -26,7 +26,9 @@ pub use comparison::{Grant, SentLine, compare_estimates};
 pub use finding::{ExclusionReason, Finding, LineKind};
 pub use language::{Language, MissingMessageError};
 pub use messages::LocalizedText;
-pub use money::{calculate_line_total, format_money, format_quantity};
+pub use money::{
+    calculate_line_total, format_money, format_quantity, parse_positive_amount, sum_amounts,
+};
 pub use photos::PhotoShot;
 pub use prefill::{Prefill, PrefillSource, RoofOption, StructureOption, prefill_profile};
 pub use prices::{PriceKey, PriceSource, SavedPrices};

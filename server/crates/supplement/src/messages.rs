@@ -22,7 +22,7 @@ pub struct LocalizedText {
 }
 
 impl LocalizedText {
-    pub(crate) fn try_from_fn(
+    pub fn try_from_fn(
         format_text: impl Fn(Language) -> Result<String, MissingMessageError>,
     ) -> Result<Self, MissingMessageError> {
         Ok(Self { en: format_text(Language::En)?, es: format_text(Language::Es)? })

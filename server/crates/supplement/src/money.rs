@@ -7,6 +7,16 @@ pub fn calculate_line_total(quantity: Decimal, unit_price: Decimal) -> Decimal {
     round_to_hundredths(quantity * unit_price)
 }
 
+/// Returns the sum of rounded `amounts`, which serializes as `0.00` when there are none.
+pub fn sum_amounts(amounts: impl IntoIterator<Item = Decimal>) -> Decimal {
+    round_to_hundredths(amounts.into_iter().sum())
+}
+
+/// Returns `value` with a scale of 2, or `None` if it is not from 0.01 to `maximum` in hundredths.
+pub fn parse_positive_amount(value: Decimal, maximum: Decimal) -> Option<Decimal> {
+    keep_positive(round_to_hundredths(value)).filter(|amount| *amount == value && value <= maximum)
+}
+
 /// Formats as `$1,234.50` or `-$1,234.50`.
 pub fn format_money(amount: Decimal) -> String {
     let number = format_quantity(amount);

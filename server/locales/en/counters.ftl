@@ -1,0 +1,11 @@
+error-claim_not_analyzed = Add the estimate and answer the roof questions before you open this claim.
+error-forbidden_line_wording = Remove “{ $phrase }”. To an insurer it can read as public adjusting. Describe the roof and the work instead.
+error-invalid_line_quantity = Enter a quantity from 0.01 to 100,000, with at most two decimals.
+error-line_incomplete = A line needs a description, a quantity, a price and a justification.
+error-line_not_manual = That’s only possible on a line you added. You can turn this line off instead.
+error-line_not_resettable = You added this line, so it has no original to go back to.
+error-line_total_too_large = A line can’t total more than $10,000,000. Check the quantity and the price.
+error-lines_unconfirmed = The lines we read don’t add up to the estimate’s total. Check them before you spend a credit.
+error-no_credits = You need 1 credit to open this claim.
+error-price_not_savable = This price applies only to this claim, so it can’t be saved to My prices.
+error-too_many_manual_lines = You can add up to 50 lines to a claim. Delete one first.

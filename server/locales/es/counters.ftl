@@ -1,0 +1,11 @@
+error-claim_not_analyzed = Agregue el estimado y conteste las preguntas del techo antes de abrir este reclamo.
+error-forbidden_line_wording = Quite “{ $phrase }”. La aseguradora puede tomarlo como trabajo de ajustador público. Mejor describa el techo y el trabajo.
+error-invalid_line_quantity = Escriba una cantidad de 0.01 a 100,000, con dos decimales como máximo.
+error-line_incomplete = Una partida necesita descripción, cantidad, precio y justificación.
+error-line_not_manual = Eso solo se puede hacer en una partida que usted agregó. Esta la puede desactivar.
+error-line_not_resettable = Usted agregó esta partida, así que no tiene un original para restablecer.
+error-line_total_too_large = Una partida no puede sumar más de $10,000,000. Revise la cantidad y el precio.
+error-lines_unconfirmed = Las partidas que leímos no suman el total del estimado. Revíselas antes de usar un crédito.
+error-no_credits = Necesita 1 crédito para abrir este reclamo.
+error-price_not_savable = Este precio solo aplica a este reclamo, así que no se puede guardar en Mis precios.
+error-too_many_manual_lines = Puede agregar hasta 50 partidas a un reclamo. Elimine una primero.

@@ -1,0 +1,50 @@
+use sqlx::PgConnection;
+use supplement::{AnalysisInput, find_omissions};
+
+use super::inputs::{ClaimDocuments, is_florida_address};
+use crate::claims::{self, Claim, ClaimEvent};
+use crate::error::ApiResult;
+use crate::state::AppState;
+use crate::{counters, prices, roof_profiles};
+
+/// Brings the counter of `claim`, which `transaction` has locked, up to date with its inputs. The
+/// rules take milliseconds, so they run under that lock, where no stale result can be stored.
+pub async fn analyze_claim(
+    state: &AppState,
+    transaction: &mut PgConnection,
+    claim: &mut Claim,
+) -> ApiResult<()> {
+    let documents = ClaimDocuments::load(transaction, claim).await?;
+    let Some(estimate) = &documents.estimate else {
+        return clear_analysis(state, transaction, claim).await;
+    };
+    let Some(profile) = roof_profiles::load_profile(&mut *transaction, claim.id).await? else {
+        return Ok(());
+    };
+
+    let now = state.clock.now();
+    claims::transition_claim(transaction, claim, ClaimEvent::StartAnalysis, now).await?;
+    let findings = find_omissions(&AnalysisInput {
+        estimate,
+        profile: &profile,
+        report: documents.report.as_ref(),
+        saved_prices: &prices::load_saved_prices(&mut *transaction, claim.user_id).await?,
+        state_code: is_florida_address(&claim.address).then_some("FL"),
+    })?;
+    counters::store_findings(transaction, claim, findings).await?;
+    claims::transition_claim(transaction, claim, ClaimEvent::FinishAnalysis, now).await
+}
+
+/// An opened claim keeps the lines that the contractor paid for.
+async fn clear_analysis(
+    state: &AppState,
+    transaction: &mut PgConnection,
+    claim: &mut Claim,
+) -> ApiResult<()> {
+    if claims::is_claim_opened(&mut *transaction, claim.id).await? {
+        return Ok(());
+    }
+    counters::store_findings(transaction, claim, Vec::new()).await?;
+    claims::transition_claim(transaction, claim, ClaimEvent::RemoveEstimate, state.clock.now())
+        .await
+}

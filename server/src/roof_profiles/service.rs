@@ -1,0 +1,55 @@
+use sqlx::PgConnection;
+use supplement::{Prefill, RoofSelection, prefill_profile};
+use uuid::Uuid;
+
+use super::model::{RoofAnswers, SavedRoofProfile};
+use super::queries;
+use super::validation::validate_answers;
+use crate::analysis::{self, ClaimDocuments};
+use crate::claims::{self, Claim};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
+
+pub async fn get_saved_profile(
+    connection: &mut PgConnection,
+    claim: &Claim,
+) -> ApiResult<SavedRoofProfile> {
+    let answers = queries::find_answers(&mut *connection, claim.id).await?.unwrap_or_default();
+    // Typed squares decide only whether the repair question is asked, not what is prefilled.
+    let selection = RoofSelection { squares: None, ..RoofSelection::from(&answers.to_profile()?) };
+    let prefill = build_prefill(connection, claim, &selection).await?;
+    let prefilled_answers = RoofAnswers::from_profile(&prefill.profile)?;
+    let prefilled_fields = prefill
+        .sources
+        .into_keys()
+        .filter(|field| answers.select_answer(*field) == prefilled_answers.select_answer(*field))
+        .collect();
+    Ok(SavedRoofProfile { answers, prefilled_fields })
+}
+
+pub async fn update_profile(
+    state: &AppState,
+    claim_id: Uuid,
+    changes: RoofAnswers,
+) -> ApiResult<SavedRoofProfile> {
+    let mut transaction = state.pool.begin().await?;
+    let mut claim =
+        claims::lock_claim(&mut transaction, claim_id).await?.ok_or(ApiError::NotFound)?;
+    let mut answers = queries::find_answers(&mut *transaction, claim_id).await?.unwrap_or_default();
+    answers.0.extend(changes.0);
+    validate_answers(&answers)?;
+    queries::upsert_answers(&mut *transaction, claim_id, &answers, state.clock.now()).await?;
+    analysis::analyze_claim(state, &mut transaction, &mut claim).await?;
+    let saved_profile = get_saved_profile(&mut transaction, &claim).await?;
+    transaction.commit().await?;
+    Ok(saved_profile)
+}
+
+pub async fn build_prefill(
+    connection: &mut PgConnection,
+    claim: &Claim,
+    selection: &RoofSelection,
+) -> ApiResult<Prefill> {
+    let ClaimDocuments { estimate, report } = ClaimDocuments::load(connection, claim).await?;
+    Ok(prefill_profile(estimate.as_ref(), report.as_ref(), selection))
+}
