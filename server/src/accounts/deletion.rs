@@ -9,7 +9,8 @@ use crate::{credits, files};
 pub async fn delete_account(state: &AppState, user_id: Uuid) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     let user = queries::lock_user(&mut transaction, user_id).await?;
-    // Claims reference files, and files reference the user, which fixes this order.
+    // Claims go before the exclusive lock, which would block a transaction that stores a file
+    // while it holds a claim's lock.
     queries::delete_claims(&mut *transaction, user_id).await?;
     queries::lock_user_exclusively(&mut transaction, user_id).await?;
     let file_ids = queries::list_file_ids(&mut *transaction, user_id).await?;

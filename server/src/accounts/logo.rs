@@ -14,7 +14,7 @@ use crate::state::AppState;
 
 const MAX_SIDE_PIXELS: u32 = 600;
 
-/// Stores a resized copy of the uploaded file as the logo, and deletes the upload.
+/// Stores a resized copy of the upload as the logo. Deletes the upload unless a claim uses it.
 pub async fn set_logo(state: &AppState, user_id: Uuid, upload_id: Uuid) -> ApiResult<User> {
     let upload = files::get_owned_file(&state.pool, user_id, upload_id).await?;
     if upload.file_type == FileType::Pdf {
@@ -25,11 +25,9 @@ pub async fn set_logo(state: &AppState, user_id: Uuid, upload_id: Uuid) -> ApiRe
         .await
         .context("logo encoding task failed")??;
     let logo = files::store_file(state, user_id, None, png).await?;
-    let result = replace_logo(state, user_id, Some(logo.id), vec![upload_id]).await;
-    if result.is_err() {
-        files::delete_files(state, &mut *state.pool.acquire().await?, vec![logo.id]).await?;
-    }
-    result
+    let is_upload_in_use = queries::is_image_in_use(&state.pool, upload_id).await?;
+    let obsolete_file_ids = if is_upload_in_use { Vec::new() } else { vec![upload_id] };
+    replace_logo(state, user_id, Some(logo.id), obsolete_file_ids).await
 }
 
 pub async fn delete_logo(state: &AppState, user_id: Uuid) -> ApiResult<User> {
@@ -55,19 +53,7 @@ async fn replace_logo(
     obsolete_file_ids.extend(user.logo_file_id);
     user.logo_file_id = logo_file_id;
     queries::update_logo(&mut *transaction, &user).await?;
-    files::delete_files(state, &mut transaction, obsolete_file_ids)
-        .await
-        .map_err(convert_deletion_error)?;
+    files::delete_files(state, &mut transaction, obsolete_file_ids).await?;
     transaction.commit().await?;
     Ok(user)
-}
-
-/// A foreign key refuses the deletion of an upload that a claim uses.
-fn convert_deletion_error(error: anyhow::Error) -> ApiError {
-    match error.downcast_ref() {
-        Some(sqlx::Error::Database(cause)) if cause.is_foreign_key_violation() => {
-            ApiError::Conflict("logo_file_in_use")
-        }
-        _ => error.into(),
-    }
 }

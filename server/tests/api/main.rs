@@ -18,6 +18,7 @@ mod documents;
 mod errors;
 mod files;
 mod inbound_mail;
+mod notifier;
 mod photos;
 mod prices;
 mod reminders;

@@ -1,5 +1,8 @@
 //! Push notifications.
 
+mod apns;
+
+pub use apns::{ApnsConfig, ApnsNotifier};
 use async_trait::async_trait;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;

@@ -3,6 +3,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::adapters::http_client::describe_request_error;
+
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "purchase_provider", rename_all = "snake_case")]
@@ -69,4 +71,16 @@ pub enum StoreError {
     /// An outage, a configuration error or an unknown response. The receipt may be valid.
     #[error("store is unavailable: {0}")]
     Unavailable(String),
+}
+
+impl From<reqwest::Error> for StoreError {
+    fn from(error: reqwest::Error) -> Self {
+        Self::Unavailable(describe_request_error(error))
+    }
+}
+
+impl From<jsonwebtoken::errors::Error> for StoreError {
+    fn from(error: jsonwebtoken::errors::Error) -> Self {
+        Self::Unavailable(format!("cannot sign the token: {error}"))
+    }
 }

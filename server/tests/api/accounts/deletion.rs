@@ -12,7 +12,7 @@ async fn populate_account(app: &TestApp) {
     for outcome in ["succeeded", "pending", "failed"] {
         submit_receipt(app, build_fake_receipt(app, outcome)).await.expect_success();
     }
-    app.client.post("/claims", json!({ "address": "12 Elm St" })).await.expect_success();
+    app.upload_sample_estimate(&app.create_claim().await).await;
     app.run_jobs().await;
 }
 

@@ -120,3 +120,15 @@ async fn file_of_another_user_is_not_found(pool: PgPool) {
 
     response.assert_error(404, "not_found");
 }
+
+#[sqlx::test]
+async fn document_page_used_as_the_logo_is_kept(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let file_id = app.client.upload_file("page", create_transparent_png(8, 8)).await.expect_id();
+    let documents_path = format!("/claims/{}/documents", app.create_claim().await);
+    app.client.post(&documents_path, json!({ "file_ids": [file_id] })).await.expect_success();
+
+    app.client.put("/account/logo", json!({ "file_id": file_id })).await.expect_success();
+
+    assert_eq!(app.client.get(&format!("/files/{file_id}")).await.status, 200);
+}

@@ -1,4 +1,8 @@
+mod app_store;
+mod app_store_notifications;
+mod google_play;
 mod history;
+mod mocks;
 mod purchases;
 
 use eavemark_dev::api_client::ApiResponse;
