@@ -1,1 +1,3 @@
+export { useSavedPriceCount } from './hooks/usePricesQuery';
+export { unitPriceSchema } from './hooks/usePriceForm';
 export { PricesScreen } from './screens/PricesScreen';

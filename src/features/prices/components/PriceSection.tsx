@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Price } from '../../../shared/api';
+import { formatMoney } from '../../../shared/format';
+import { getCurrentLanguage } from '../../../shared/i18n';
+import { CardList, ListRow, SectionLabel, Text } from '../../../shared/ui';
+
+interface PriceSectionProps {
+  label: string;
+  prices: Price[];
+  onEdit(price: Price): void;
+}
+
+export function PriceSection({ label, prices, onEdit }: PriceSectionProps) {
+  const { t } = useTranslation('prices');
+  if (prices.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionLabel label={label} />
+      <CardList>
+        {prices.map(price => (
+          <ListRow
+            key={price.key}
+            title={price.name[getCurrentLanguage()]}
+            subtitle={t(`perUnit.${price.unit}`)}
+            trailing={
+              <Text variant="bodyStrong" color={price.saved_price ? 'link' : 'muted-foreground'}>
+                {formatMoney(price.saved_price ?? price.default_price)}
+              </Text>
+            }
+            onPress={() => onEdit(price)}
+          />
+        ))}
+      </CardList>
+    </>
+  );
+}
