@@ -1,2 +1,3 @@
+export { QueuedAnswersNotice } from './components/QueuedAnswersNotice';
+export { roofProfileWriteHandler, useQueuedAnswers } from './hooks/useQueuedAnswers';
 export { RoofQuestionsScreen } from './screens/RoofQuestionsScreen';
-export const roofProfileWriteHandler = { kind: 'roofProfile', sendWrite: async () => {} };

@@ -1,3 +1,37 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardGuard } from '../../../shared/forms';
+import { Button, Notice, QueryView, ScreenFooter } from '../../../shared/ui';
+import { MainQuestions } from '../components/MainQuestions';
+import { ExtraItemQuestions, MeasurementQuestions } from '../components/OptionalQuestions';
+import { QuestionScrollView } from '../components/QuestionScrollView';
+import { QueuedAnswersNotice } from '../components/QueuedAnswersNotice';
+import { RoofChoice } from '../components/RoofChoice';
+import { RoofFormContext } from '../hooks/useRoofForm';
+import { useRoofQuestionsScreen } from '../hooks/useRoofQuestionsScreen';
+
 export function RoofQuestionsScreen() {
-  return null;
+  const { t } = useTranslation('roofQuestions');
+  const model = useRoofQuestionsScreen();
+  return (
+    <QueryView query={model.profileQuery}>
+      {() => (
+        <RoofFormContext value={model.form}>
+          <QuestionScrollView>
+            {!model.hasEstimate && <Notice tone="info" icon={FileText} title={t('noEstimate')} />}
+            <RoofChoice />
+            <MainQuestions />
+            <MeasurementQuestions />
+            <ExtraItemQuestions />
+          </QuestionScrollView>
+          <ScreenFooter>
+            <QueuedAnswersNotice write={model.queuedWrite} />
+            <Button label={t('save')} isPending={model.isBusy} onPress={model.saveAnswers} />
+          </ScreenFooter>
+          <DiscardGuard hasUnsavedInput={model.form.hasUnsavedInput} />
+        </RoofFormContext>
+      )}
+    </QueryView>
+  );
 }

@@ -1,0 +1,110 @@
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Language, Unit } from '../../../shared/api';
+import { FormTextField, NUMBER_INPUT_PROPS } from '../../../shared/forms';
+import { LANGUAGE_NAMES } from '../../../shared/i18n';
+import { CardList, ListRow, Notice, Toggle } from '../../../shared/ui';
+import { ChipGroup } from '../../../shared/ui/ChipGroup';
+import type { LineEditor } from '../hooks/useLineEditor';
+
+export function LineFields({ editor }: { editor: LineEditor }) {
+  const { t } = useTranslation('counter');
+  const { form, language } = editor;
+  return (
+    <>
+      <ChipGroup
+        options={Object.values(Language)}
+        getLabel={option => LANGUAGE_NAMES[option]}
+        isSelected={option => option === language}
+        onPress={option => editor.setLanguage(option)}
+      />
+      <FormTextField
+        key={`description.${language}`}
+        control={form.control}
+        name={`description.${language}`}
+        label={t('editor.description')}
+      />
+      <AmountFields editor={editor} />
+      {editor.canSavePrice && <ToggleField editor={editor} name="save_price" />}
+      {editor.isQuantityEdited && <Notice tone="warning" title={t('editor.quantityEdited')} />}
+      <FormTextField
+        key={`justification.${language}`}
+        control={form.control}
+        name={`justification.${language}`}
+        label={t('editor.justification')}
+        placeholder={t('editor.justificationPlaceholder')}
+        multiline
+      />
+      {editor.isManual && (
+        <FormTextField
+          control={form.control}
+          name="code"
+          label={t('editor.code')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      <ToggleField editor={editor} name="payable_on_completion" />
+    </>
+  );
+}
+
+function AmountFields({ editor: { form, isManual } }: { editor: LineEditor }) {
+  const { t } = useTranslation('counter');
+  const unit = form.watch('unit');
+  const numberProps = { ...NUMBER_INPUT_PROPS, control: form.control };
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <FormTextField
+            {...numberProps}
+            name="quantity"
+            label={t('editor.quantity')}
+            unit={unit}
+          />
+        </View>
+        <View className="flex-1">
+          <FormTextField
+            {...numberProps}
+            name="unit_price"
+            label={t('editor.unitPrice')}
+            icon={DollarSign}
+          />
+        </View>
+      </View>
+      {isManual && (
+        <ChipGroup
+          options={Object.values(Unit)}
+          getLabel={option => t(`editor.units.${option}`)}
+          isSelected={option => option === unit}
+          onPress={option => form.setValue('unit', option, { shouldDirty: true })}
+        />
+      )}
+    </>
+  );
+}
+
+interface ToggleFieldProps {
+  editor: LineEditor;
+  name: 'save_price' | 'payable_on_completion';
+}
+
+function ToggleField({ editor: { form }, name }: ToggleFieldProps) {
+  const { t } = useTranslation('counter');
+  const label = t(`editor.${name}.label`);
+  const toggle = (
+    <Toggle
+      label={label}
+      isOn={form.watch(name)}
+      onChange={isOn => form.setValue(name, isOn, { shouldDirty: true })}
+    />
+  );
+  return (
+    <CardList>
+      <ListRow title={label} subtitle={t(`editor.${name}.hint`)} trailing={toggle} />
+    </CardList>
+  );
+}

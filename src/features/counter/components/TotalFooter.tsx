@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Counter } from '../../../shared/api';
+import { formatMoney } from '../../../shared/format';
+import { Button, ScreenFooter, Text } from '../../../shared/ui';
+
+interface TotalFooterProps {
+  counter: Counter;
+  /** Whether a toggle is waiting for the server's new total. */
+  isOutdated: boolean;
+  onNext(): void;
+}
+
+export function TotalFooter({ counter, isOutdated, onNext }: TotalFooterProps) {
+  const { t } = useTranslation('counter');
+  return (
+    <ScreenFooter>
+      <View className="flex-row items-center gap-3">
+        <View accessible aria-live="polite" aria-busy={isOutdated} className="flex-1">
+          <Text variant="secondary" color="muted-foreground">
+            {t('includedCount', { included: counter.included_count, count: counter.lines.length })}
+          </Text>
+          <Text
+            variant="heading"
+            color={isOutdated ? 'muted-foreground' : 'foreground'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {formatMoney(counter.recoverable_total)}
+          </Text>
+        </View>
+        <Button label={t('next')} className="max-w-[55%]" onPress={onNext} />
+      </View>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useLineInclusion } from './useLineInclusion';
+import { getCounter, type CounterLine } from '../../../shared/api';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
+import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
+import { queryKeys } from '../../../shared/query';
+import { useCurrentClaim, useShowClaimTab } from '../../claims';
+import { groupLines } from '../domain/lineGroups';
+
+export type CounterModel = ReturnType<typeof useCounterScreen>;
+
+export function useCounterScreen() {
+  const claimId = useCurrentClaim().id;
+  const showTab = useShowClaimTab();
+  // Without a line, the editor adds one.
+  const [editor, setEditor] = useState<{ line?: CounterLine } | null>(null);
+  const counterQuery = useQuery({
+    queryKey: queryKeys.counter(claimId),
+    queryFn: () => getCounter(claimId),
+  });
+  const inclusion = useLineInclusion(claimId, counterQuery.data?.lines ?? []);
+
+  return {
+    claimId,
+    counterQuery,
+    refreshProps: usePullToRefresh(counterQuery.refetch),
+    groups: groupLines(inclusion.lines),
+    isReadOnly: !useIsOnline(),
+    isTotalOutdated: inclusion.isPending,
+    setIncluded: inclusion.setIncluded,
+    editor,
+    addLine: () => setEditor({}),
+    editLine: (line: CounterLine) => setEditor({ line }),
+    closeEditor: () => setEditor(null),
+    showPhotos: () => showTab('Photos'),
+  };
+}
