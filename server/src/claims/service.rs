@@ -6,10 +6,10 @@ use super::inbound_email::generate_inbound_email;
 use super::model::{Claim, ClaimInput};
 use super::queries;
 use super::status::{ClaimEvent, ClaimState, apply_event};
-use crate::accounts;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 use crate::validation::{apply_line_update, parse_email};
+use crate::{accounts, documents};
 
 pub async fn create_claim(state: &AppState, user_id: Uuid, input: ClaimInput) -> ApiResult<Claim> {
     let address = parse_address(None, input.address.clone())?;
@@ -50,6 +50,7 @@ pub async fn delete_claim(state: &AppState, claim_id: Uuid) -> ApiResult<()> {
     if queries::is_claim_opened(&mut *transaction, claim_id).await? {
         return Err(ApiError::Conflict("opened_claim_not_deletable"));
     }
+    documents::delete_claim_documents(state, &mut transaction, claim_id).await?;
     queries::delete_claim(&mut *transaction, claim_id).await?;
     Ok(transaction.commit().await?)
 }

@@ -1,4 +1,12 @@
-pub fn configure(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
-pub fn register_jobs(options: graphile_worker::WorkerOptions) -> graphile_worker::WorkerOptions {
-    options
-}
+//! Links with which a homeowner uploads the estimate without an account.
+
+mod invitation;
+mod jobs;
+mod page;
+mod queries;
+mod routes;
+mod service;
+mod upload;
+
+pub use jobs::register_jobs;
+pub use routes::configure;

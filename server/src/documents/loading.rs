@@ -71,6 +71,7 @@ pub async fn load_document(
             }),
             _ => None,
         },
+        is_frozen: queries::is_frozen(connection, document_id).await?,
         received_at: row.received_at,
     }))
 }

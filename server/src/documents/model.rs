@@ -51,6 +51,8 @@ pub struct Document {
     /// Present for a measurement report.
     #[schema(required)]
     pub report: Option<ReportOverview>,
+    /// A sent counter rests on this estimate, so it cannot be changed, removed or replaced.
+    pub is_frozen: bool,
     #[serde(with = "time::serde::rfc3339")]
     pub received_at: OffsetDateTime,
 }

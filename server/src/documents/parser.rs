@@ -55,6 +55,7 @@ impl ParserOptions {
             INHERITED_VARIABLES.iter().filter_map(|name| Some((name, std::env::var_os(name)?)));
         let mut command = Command::new(parser_path);
         command
+            .args((!self.use_ocr).then_some("--no-ocr"))
             .args(file_paths)
             .env_clear()
             .envs(variables)

@@ -1,10 +1,12 @@
+use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::intake::receive_document;
+use super::baseline::{refresh_claim, set_baseline};
+use super::intake::{delete_unused_files, receive_document};
 use super::loading::load_document;
 use super::model::{Document, DocumentSource};
-use super::queries;
-use crate::claims::lock_claim;
+use super::queries::{self, DocumentRow};
+use crate::claims::{Claim, lock_claim};
 use crate::error::{ApiError, ApiResult};
 use crate::files::get_owned_file;
 use crate::state::AppState;
@@ -34,4 +36,63 @@ pub async fn create_document(
     let document = load_document(&mut transaction, document_id).await?.ok_or(ApiError::NotFound)?;
     transaction.commit().await?;
     Ok(document)
+}
+
+pub async fn select_estimate(state: &AppState, document: &DocumentRow) -> ApiResult<()> {
+    let mut transaction = state.pool.begin().await?;
+    let mut claim =
+        lock_claim(&mut transaction, document.claim_id).await?.ok_or(ApiError::NotFound)?;
+    if let Some(baseline_id) = claim.baseline_document_id
+        && baseline_id != document.id
+        && queries::is_frozen(&mut *transaction, baseline_id).await?
+    {
+        return Err(ApiError::Conflict("baseline_frozen"));
+    }
+    set_baseline(&mut transaction, &mut claim, document.id).await?;
+    refresh_claim(state, &mut transaction, &mut claim).await?;
+    Ok(transaction.commit().await?)
+}
+
+pub async fn delete_document(state: &AppState, document: &DocumentRow) -> ApiResult<()> {
+    let mut transaction = state.pool.begin().await?;
+    let mut claim = lock_claim_for_change(&mut transaction, document).await?;
+    delete_with_files(state, &mut transaction, document.id).await?;
+    claim.baseline_document_id = claim.baseline_document_id.filter(|&id| id != document.id);
+    refresh_claim(state, &mut transaction, &mut claim).await?;
+    Ok(transaction.commit().await?)
+}
+
+/// Precedes the deletion of the claim, whose cascade would leave the files behind.
+pub async fn delete_claim_documents(
+    state: &AppState,
+    transaction: &mut PgConnection,
+    claim_id: Uuid,
+) -> ApiResult<()> {
+    for document_id in queries::list_document_ids(&mut *transaction, claim_id, None).await? {
+        delete_with_files(state, transaction, document_id).await?;
+    }
+    Ok(())
+}
+
+/// Locks the document's claim. Fails if a sent counter rests on the document.
+pub async fn lock_claim_for_change(
+    transaction: &mut PgConnection,
+    document: &DocumentRow,
+) -> ApiResult<Claim> {
+    let claim = lock_claim(transaction, document.claim_id).await?.ok_or(ApiError::NotFound)?;
+    if queries::is_frozen(transaction, document.id).await? {
+        return Err(ApiError::Conflict("estimate_frozen"));
+    }
+    Ok(claim)
+}
+
+async fn delete_with_files(
+    state: &AppState,
+    transaction: &mut PgConnection,
+    document_id: Uuid,
+) -> ApiResult<()> {
+    let files = queries::list_files(&mut *transaction, document_id).await?;
+    let file_ids: Vec<Uuid> = files.iter().map(|file| file.id).collect();
+    queries::delete_document(&mut *transaction, document_id).await?;
+    delete_unused_files(state, transaction, &file_ids).await
 }

@@ -178,6 +178,33 @@ pub async fn finish_pending_document(
     Ok(result.rows_affected() > 0)
 }
 
+/// A confirmation covers the lines as they were, so a correction withdraws it.
+pub async fn mark_corrected(executor: impl PgExecutor<'_>, document_id: Uuid) -> Result<()> {
+    query!(
+        "update documents set has_corrections = true, are_lines_confirmed = false where id = $1",
+        document_id,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_document(executor: impl PgExecutor<'_>, document_id: Uuid) -> Result<()> {
+    query!("delete from documents where id = $1", document_id).execute(executor).await?;
+    Ok(())
+}
+
+pub async fn is_frozen(executor: impl PgExecutor<'_>, document_id: Uuid) -> Result<bool> {
+    query_scalar!(
+        r#"select exists (
+               select from claims where baseline_document_id = $1 and sent_at is not null
+           ) as "exists!""#,
+        document_id,
+    )
+    .fetch_one(executor)
+    .await
+}
+
 pub async fn update_baseline(executor: impl PgExecutor<'_>, claim: &Claim) -> Result<()> {
     query!(
         "update claims set baseline_document_id = $2, carrier_name = $3, claim_number = $4

@@ -68,3 +68,48 @@ pub async fn list_lines(
     .fetch_all(executor)
     .await
 }
+
+pub async fn update_line(
+    executor: impl PgExecutor<'_>,
+    line_id: Uuid,
+    line: &EstimateLine,
+) -> Result<()> {
+    query!(
+        "update estimate_lines
+         set line_no = $2, description = $3, action = $4::jsonb #>> '{}', quantity = $5, unit = $6,
+             unit_price = $7, tax_and_markup = $8, total = $9, counted_in_total = $10,
+             is_paid_when_incurred = $11, is_unverified = $12
+         where id = $1",
+        line_id,
+        line.line_no,
+        line.description,
+        Json(line.action) as _,
+        line.quantity,
+        line.unit,
+        line.unit_price,
+        line.tax_and_markup,
+        line.total,
+        line.counted_in_total,
+        line.is_paid_when_incurred,
+        line.is_unverified,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_line(executor: impl PgExecutor<'_>, line_id: Uuid) -> Result<()> {
+    query!("delete from estimate_lines where id = $1", line_id).execute(executor).await?;
+    Ok(())
+}
+
+pub async fn confirm_lines(executor: impl PgExecutor<'_>, document_id: Uuid) -> Result<()> {
+    query!(
+        "with verified as (update estimate_lines set is_unverified = false where document_id = $1)
+         update documents set are_lines_confirmed = true where id = $1",
+        document_id,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}

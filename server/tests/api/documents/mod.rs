@@ -1,4 +1,7 @@
+mod corrections;
 mod intake;
+mod management;
+mod parser_process;
 mod parsing;
 
 use eavemark_dev::api_client::ApiResponse;

@@ -1,0 +1,2 @@
+#!/bin/sh
+echo '{"page_count": 1, "kind": "failed", "failure_reason": "ocr_required"}'
