@@ -1,4 +1,4 @@
-import { expect, type APIRequestContext } from '@playwright/test';
+import { expect, type APIRequestContext, type FileChooser, type Page } from '@playwright/test';
 
 import type { Document, DocumentList, StoredFile } from '../../src/shared/api/generated/client';
 
@@ -29,4 +29,15 @@ export async function uploadSampleEstimate(
     .poll(() => listDocuments(api, claimId))
     .not.toContainEqual(expect.objectContaining({ id, parse_status: 'pending' }));
   return id;
+}
+
+/** Presses a button that opens the browser's file dialog, and chooses `files` there. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: Parameters<FileChooser['setFiles']>[0],
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await fileChooser).setFiles(files);
 }

@@ -1,0 +1,67 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import Upload from 'lucide-react-native/icons/upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FailureNotice, type FailureActions } from './FailureNotice';
+import { FileHeading } from './FileHeading';
+import { getErrorMessage, isConnectionError, isRefusal } from '../../../shared/api';
+import { Button, Card, ProgressBar } from '../../../shared/ui';
+import { isImageType } from '../domain/documentTitle';
+import type { DocumentUpload } from '../hooks/useDocumentUploads';
+
+interface UploadCardProps extends FailureActions {
+  upload: DocumentUpload;
+  onRetry(): void;
+}
+
+export function UploadCard({ upload, onRetry, ...failureActions }: UploadCardProps) {
+  const { t } = useTranslation(['documents', 'common']);
+  const { files, fraction, error } = upload;
+  const title = isImageType(files[0].type)
+    ? t('photoCount', { count: files.length })
+    : files[0].name;
+
+  if (!error) {
+    const progress = t('upload.progress', { percent: Math.round(fraction * 100) });
+    return (
+      <Card>
+        <FileHeading icon={Upload} tone="neutral" title={title} subtitle={progress} />
+        <ProgressBar label={title} fraction={fraction} />
+      </Card>
+    );
+  }
+  if (isRefusal(error)) {
+    return (
+      <Card>
+        <FileHeading icon={FileX} tone="destructive" title={title} subtitle={t('source.upload')} />
+        <FailureNotice cause={getErrorMessage(error)} {...failureActions} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <FileHeading
+        icon={isConnectionError(error) ? WifiOff : FileX}
+        tone="warning"
+        title={title}
+        subtitle={getErrorMessage(error)}
+      />
+      <View className="flex-row gap-2">
+        <Button
+          label={t('common:retry')}
+          variant="secondary"
+          className="flex-1"
+          onPress={onRetry}
+        />
+        <Button
+          label={t('actions.remove')}
+          variant="secondary"
+          className="flex-1"
+          onPress={failureActions.onRemove}
+        />
+      </View>
+    </Card>
+  );
+}
