@@ -164,6 +164,9 @@ progress {
   height: 52px;
   object-fit: cover;
 }
+.thumbnail {
+  border: 1px solid var(--border);
+}
 .hint,
 .footnote,
 .error {

@@ -53,6 +53,14 @@ export function DocumentCard({
           onPress={onCheckLines}
         />
       )}
+      {isInUse && reconciliation?.status !== 'in_doubt' && (
+        <Button
+          label={t('actions.review')}
+          variant="link"
+          className="-my-2"
+          onPress={onCheckLines}
+        />
+      )}
       {reconciliation && canSelect && !isInUse && (
         <Button
           label={t('actions.select')}

@@ -27,7 +27,7 @@ export function EstimateLineList({ review, onEdit }: EstimateLineListProps) {
   return (
     <SectionList
       sections={sections}
-      stickySectionHeadersEnabled
+      stickySectionHeadersEnabled={false}
       ListHeaderComponent={
         <View className="gap-3 px-5 pt-1">
           {reconciliation && <ReconciliationNotice reconciliation={reconciliation} />}
