@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::model::{RoofAnswers, SavedRoofProfile};
 use super::queries;
-use super::validation::validate_answers;
+use super::validation::parse_answers;
 use crate::analysis::{self, ClaimDocuments};
 use crate::claims::{self, Claim};
 use crate::error::{ApiError, ApiResult};
@@ -37,7 +37,7 @@ pub async fn update_profile(
         claims::lock_claim(&mut transaction, claim_id).await?.ok_or(ApiError::NotFound)?;
     let mut answers = queries::find_answers(&mut *transaction, claim_id).await?.unwrap_or_default();
     answers.0.extend(changes.0);
-    validate_answers(&answers)?;
+    let answers = parse_answers(&answers)?;
     queries::upsert_answers(&mut *transaction, claim_id, &answers, state.clock.now()).await?;
     analysis::analyze_claim(state, &mut transaction, &mut claim).await?;
     let saved_profile = get_saved_profile(&mut transaction, &claim).await?;

@@ -8,7 +8,8 @@ use crate::error::{ApiError, ApiResult};
 /// The limit of one answer's JSON. The longest valid answer is a roof's section path.
 const MAX_ANSWER_BYTES: usize = 2_000;
 
-pub fn validate_answers(answers: &RoofAnswers) -> ApiResult<()> {
+/// Returns `answers` in their canonical JSON, in which a decimal is a string.
+pub fn parse_answers(answers: &RoofAnswers) -> ApiResult<RoofAnswers> {
     for (field, value) in &answers.0 {
         let json = value.to_string();
         // PostgreSQL cannot store U+0000 in jsonb.
@@ -17,7 +18,11 @@ pub fn validate_answers(answers: &RoofAnswers) -> ApiResult<()> {
             return Err(create_field_error("roof_answer_invalid", *field, vec![]));
         }
     }
-    answers.to_profile()?.validate().map_err(convert_profile_error)
+    let profile = answers.to_profile()?;
+    profile.validate().map_err(convert_profile_error)?;
+    let mut canonical_answers = RoofAnswers::from_profile(&profile)?;
+    canonical_answers.0.retain(|field, _| answers.0.contains_key(field));
+    Ok(canonical_answers)
 }
 
 fn convert_profile_error(ProfileError { field, cause }: ProfileError) -> ApiError {

@@ -27,6 +27,15 @@ impl TestApp {
     }
 }
 
+async fn remove_estimate(app: &TestApp, claim_id: &str) {
+    let claim = app.get_claim(claim_id).await;
+    let document_id = claim["baseline_document_id"].as_str().unwrap();
+    app.client
+        .delete(&format!("/claims/{claim_id}/documents/{document_id}"))
+        .await
+        .expect_success();
+}
+
 #[sqlx::test]
 async fn findings_hold_only_counts_categories_and_totals(pool: PgPool) {
     let app = TestApp::new(pool).await;
@@ -114,4 +123,27 @@ async fn findings_report_unconfirmed_lines(pool: PgPool) {
     let findings = app.get_findings(&app.create_unreconciled_claim().await).await;
 
     assert_eq!(findings["blocker"], "lines_unconfirmed");
+}
+
+#[sqlx::test]
+async fn unopened_claim_without_its_estimate_returns_to_draft(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_analyzed_claim().await;
+
+    remove_estimate(&app, &claim_id).await;
+
+    let claim = app.get_claim(&claim_id).await;
+    assert_eq!(claim["status"], "draft");
+    assert_eq!(claim["finding_count"], 0);
+}
+
+#[sqlx::test]
+async fn opened_claim_without_its_estimate_keeps_its_counter(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_opened_claim().await;
+    let original = app.get_counter(&claim_id).await;
+
+    remove_estimate(&app, &claim_id).await;
+
+    assert_eq!(app.get_counter(&claim_id).await, original);
 }

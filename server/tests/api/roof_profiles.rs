@@ -57,6 +57,15 @@ async fn patch_keeps_absent_fields(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn decimal_sent_as_a_number_is_stored_as_a_string(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    let profile = change_saved_answers(&app, json!({ "squares": 30.5 })).await.expect_success();
+
+    assert_eq!(profile["answers"]["squares"], "30.5");
+}
+
+#[sqlx::test]
 async fn cleared_answer_differs_from_an_unanswered_question(pool: PgPool) {
     let app = TestApp::new(pool).await;
 

@@ -46,6 +46,7 @@ export function useRoofForm(claimId: string, saved: SavedRoofProfile, queuedAnsw
     errors: form.formState.errors,
     firstError,
     hasUnsavedInput: Object.keys(edits).length > 0,
+    hasUnsavedPrefill: Object.keys(answers).some(field => !(field in ownAnswers)),
     getSource: (field: RoofField) =>
       prefill && !(field in edits) && hasSameAnswer(field, answers, prefill.profile)
         ? prefill.sources[field]

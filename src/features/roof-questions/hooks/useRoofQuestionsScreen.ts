@@ -46,6 +46,7 @@ export function useRoofQuestionsScreen() {
     form,
     queuedWrite: saving.isPending ? undefined : queuedWrite,
     hasEstimate: claim.baseline_document_id !== null,
+    hasNewPrefill: claim.has_roof_profile && form.hasUnsavedPrefill,
     isBusy: saving.isPending || form.isPrefillOutdated,
     saveAnswers: () => form.submitChanges(saveChanges),
   };

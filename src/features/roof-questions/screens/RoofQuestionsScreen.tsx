@@ -20,6 +20,7 @@ export function RoofQuestionsScreen() {
         <RoofFormContext value={model.form}>
           <QuestionScrollView>
             {!model.hasEstimate && <Notice tone="info" icon={FileText} title={t('noEstimate')} />}
+            {model.hasNewPrefill && <Notice tone="info" icon={FileText} title={t('newPrefill')} />}
             <RoofChoice />
             <MainQuestions />
             <MeasurementQuestions />

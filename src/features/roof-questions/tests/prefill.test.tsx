@@ -63,6 +63,14 @@ test('a prefill does not restore a cleared answer', async () => {
   expect(screen.getByLabelText('Valleys')).toHaveDisplayValue('');
 });
 
+test('answers that are prefilled after a save are pointed out', async () => {
+  stubPrefill(buildPrefill({ eave_lf: '142' }, 'report'));
+
+  await renderQuestions({ answers: REQUIRED_ANSWERS });
+
+  expect(await screen.findByText(/Save to use them/)).toBeOnTheScreen();
+});
+
 test('a report replaces a saved answer only on request', async () => {
   stubPrefill(buildPrefill({ squares: '31.20' }, 'report'));
   await renderQuestions({ answers: REQUIRED_ANSWERS, prefilled_fields: ['squares'] });
