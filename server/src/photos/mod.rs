@@ -1,7 +1,12 @@
 //! The photos that a counter's included lines need.
 
 mod images;
+mod queries;
+mod requirements;
+mod routes;
+mod service;
 
-pub use images::{compress_photo, decode_upright_image};
-
-pub fn configure(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+pub use images::decode_upright_image;
+pub use queries::is_image_in_use;
+pub use requirements::{PhotoRequirement, list_requirements};
+pub use routes::configure;

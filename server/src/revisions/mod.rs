@@ -1,4 +1,17 @@
-pub fn configure(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
-pub fn register_jobs(options: graphile_worker::WorkerOptions) -> graphile_worker::WorkerOptions {
-    options
-}
+//! Sending a counter. Each send stores an immutable revision: its PDF, lines and mail.
+
+mod delivery;
+mod jobs;
+mod mail;
+mod model;
+mod overview;
+mod queries;
+mod routes;
+mod service;
+
+pub use delivery::record_bounce;
+pub use jobs::register_jobs;
+pub use mail::{create_claim_mail_builder, generate_message_id};
+pub use model::{Revision, RevisionLine, RevisionState, SendFailure};
+pub use queries::{find_latest_sent, list_revision_lines, list_revisions};
+pub use routes::configure;
