@@ -24,6 +24,7 @@ export class WriteQueue {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly sendWrite: (write: QueuedWrite) => Promise<void>,
+    private readonly releaseWrite?: (write: QueuedWrite) => Promise<void>,
   ) {}
 
   readonly listWrites = () => this.writes;
@@ -36,7 +37,8 @@ export class WriteQueue {
   /** Restores the stored writes. */
   async open(): Promise<void> {
     this.isClosed = false;
-    await this.setWrites(JSON.parse((await this.storage.getItem(STORAGE_KEY)) ?? '[]'));
+    this.writes = JSON.parse((await this.storage.getItem(STORAGE_KEY)) ?? '[]');
+    this.listeners.forEach(listener => listener());
   }
 
   /** Stores `write`, then tries to send it. */
@@ -101,9 +103,12 @@ export class WriteQueue {
     if (this.isClosed) {
       return;
     }
+    const removedWrites = this.writes.filter(write => !writes.includes(write));
     this.writes = writes;
     this.listeners.forEach(listener => listener());
     await this.storage.setItem(STORAGE_KEY, JSON.stringify(writes));
+    // A failed release only leaks its resource, so it must not stop the queue.
+    await Promise.allSettled(removedWrites.map(write => this.releaseWrite?.(write)));
   }
 }
 

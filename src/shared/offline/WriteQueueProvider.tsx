@@ -19,6 +19,8 @@ const RETRY_INTERVAL_MS = 30_000;
 export interface WriteHandler<Payload = unknown> {
   kind: string;
   sendWrite(write: QueuedWrite<Payload>, services: AppServices): Promise<unknown>;
+  /** Frees what the payload refers to, once the write can never be sent again. It can run twice. */
+  releaseWrite?(write: QueuedWrite<Payload>, services: AppServices): Promise<void>;
 }
 
 const WriteQueueContext = createContext<WriteQueue | null>(null);
@@ -51,14 +53,14 @@ export function WriteQueueProvider({ storage, handlers, children }: WriteQueuePr
   const [isRestored, setIsRestored] = useState(false);
   const [queue] = useState(
     () =>
-      new WriteQueue(storage, async write => {
-        const handler = handlers.find(({ kind }) => kind === write.kind);
-        if (!handler) {
-          throw new Error(`Write handler is missing: kind=${write.kind}`);
-        }
-        await handler.sendWrite(write, services);
-        await invalidateClaim(queryClient, write.claimId);
-      }),
+      new WriteQueue(
+        storage,
+        async write => {
+          await getHandler(handlers, write).sendWrite(write, services);
+          await invalidateClaim(queryClient, write.claimId);
+        },
+        async write => getHandler(handlers, write).releaseWrite?.(write, services),
+      ),
   );
 
   useEffect(() => {
@@ -79,4 +81,12 @@ export function WriteQueueProvider({ storage, handlers, children }: WriteQueuePr
   }, [queue]);
 
   return <WriteQueueContext value={queue}>{isRestored && children}</WriteQueueContext>;
+}
+
+function getHandler(handlers: WriteHandler[], write: QueuedWrite): WriteHandler {
+  const handler = handlers.find(({ kind }) => kind === write.kind);
+  if (!handler) {
+    throw new Error(`Write handler is missing: kind=${write.kind}`);
+  }
+  return handler;
 }

@@ -84,3 +84,26 @@ test('a closed queue sends nothing', async () => {
 
   expect(listRequestBodies('PUT', '/note')).toEqual([]);
 });
+
+test('a replaced write is released, and the queued one is not', async () => {
+  const releaseWrite = jest.fn();
+  const storage = createFakeServices().openStorage('user');
+  const queue = new WriteQueue(storage, () => Promise.reject(new Error('offline')), releaseWrite);
+  await queue.submitWrite(WRITE);
+
+  await queue.submitWrite({ ...WRITE, payload: { text: 'second' } });
+
+  expect(releaseWrite.mock.calls).toEqual([[WRITE]]);
+});
+
+test('a sent write is released only after it has left the storage', async () => {
+  const storage = createFakeServices().openStorage('user');
+  const storedValues: unknown[] = [];
+  const queue = new WriteQueue(storage, jest.fn(), async () => {
+    storedValues.push(await storage.getItem('writeQueue'));
+  });
+
+  await queue.submitWrite(WRITE);
+
+  expect(storedValues).toEqual(['[]']);
+});
