@@ -1,2 +1,2 @@
+export { photoWriteHandler } from './hooks/usePhotoQueue';
 export { PhotosScreen } from './screens/PhotosScreen';
-export const photoWriteHandler = { kind: 'photo', sendWrite: async () => {} };

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useSendMutations } from './useSendMutations';
+import { useSendOverviewQuery } from './useSendOverviewQuery';
+import type { Revision } from '../../../shared/api';
+import { emailSchema } from '../../../shared/forms';
+import { getCurrentLanguage } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useAccountQuery } from '../../../shared/session';
+import { useCurrentClaim, useShowClaimTab } from '../../claims';
+import { getSendStage } from '../domain/sendStage';
+
+const sendSchema = z.object({ recipient: emailSchema });
+
+export type SendScreenModel = ReturnType<typeof useSendScreen>;
+
+export function useSendScreen() {
+  const { t } = useTranslation('send');
+  const claim = useCurrentClaim();
+  const navigation = useAppNavigation();
+  const overviewQuery = useSendOverviewQuery(claim);
+  const overview = overviewQuery.data;
+  const [isEnglishForced, setIsEnglishForced] = useState(false);
+  const [isResending, setIsResending] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'editClaim' | 'markSent' | null>(null);
+  const language = isEnglishForced ? 'en' : getCurrentLanguage();
+  const { send, markSent, retry } = useSendMutations(claim.id, language, overview?.revisions.at(0));
+  const form = useForm({
+    resolver: zodResolver(sendSchema),
+    resetOptions: { keepDirtyValues: true },
+    values: { recipient: overview?.recipient ?? '' },
+  });
+  const stage = overview ? getSendStage(overview, claim.status) : 'ready';
+
+  function resetChoices() {
+    setIsEnglishForced(false);
+    setIsResending(false);
+    setOpenSheet(null);
+  }
+
+  return {
+    claim,
+    overviewQuery,
+    stage: stage === 'sent' && isResending ? 'ready' : stage,
+    followupDays: useAccountQuery().data?.followup_days,
+    form,
+    language,
+    offersEnglish: getCurrentLanguage() !== 'en',
+    setIsEnglishForced,
+    openSheet,
+    setOpenSheet,
+    closeSheet: () => setOpenSheet(null),
+    startResending: () => setIsResending(true),
+    isSending: send.isPending,
+    sendCounter: form.handleSubmit(({ recipient }) =>
+      send.mutate(recipient, { onSuccess: resetChoices }),
+    ),
+    isMarkingSent: markSent.isPending,
+    markSent: () => markSent.mutate(undefined, { onSuccess: resetChoices }),
+    isRetrying: retry.isPending,
+    retryRevision: (revision: Revision) => retry.mutate(revision.id),
+    showTab: useShowClaimTab(),
+    showCompanyDetails: () => navigation.navigate('CompanyDetails'),
+    showPreview: () => navigation.navigate('CounterPreview', { claimId: claim.id, language }),
+    showRevision: ({ number, pdf_file_id }: Revision) =>
+      navigation.navigate('FileViewer', {
+        title: t('history.revision', { number }),
+        fileIds: [pdf_file_id],
+      }),
+  };
+}
