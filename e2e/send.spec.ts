@@ -39,7 +39,7 @@ test('Spanish: the sent PDF has Spanish headings and justifications', async ({ p
   await showClaimTab(page, 'Enviar');
 
   await page.getByLabel('Correo del ajustador').fill(recipient);
-  await page.getByRole('button', { name: 'Enviar suplemento' }).click();
+  await page.getByRole('button', { name: 'Enviar ($4,391.20)' }).click();
 
   await expect(page.getByRole('heading', { name: 'Suplemento enviado' })).toBeVisible();
   const text = await readMailedPdf(api, recipient);

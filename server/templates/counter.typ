@@ -20,7 +20,14 @@
 #let render-label(body) = render-strong(size: 7.5pt, fill: colors.muted, tracking: 0.02em, upper(body))
 #let get-photo-label(number) = label("photo-" + str(number))
 
+#let truncate-text(value, max-length) = {
+  let clusters = value.clusters()
+  if clusters.len() > max-length { clusters.slice(0, max-length).join() + "…" } else { value }
+}
+
 #let render-footer() = context {
+  // A longer reference would push the page number off the page.
+  let reference = truncate-text(data.reference, 48)
   let page-number = [#counter(page).display() #labels.page_of #counter(page).final().first()]
   set text(size: 7.5pt, fill: colors.muted)
   grid(
@@ -28,7 +35,7 @@
     align: (left, right),
     stroke: (top: divider),
     inset: (top: 7pt),
-    labels.disclaimer, [#data.reference · #box(page-number)],
+    labels.disclaimer, [#reference · #box(page-number)],
   )
 }
 

@@ -29,12 +29,14 @@ export function PhotoRow({ entry, onPress }: { entry: ShotEntry; onPress(): void
         {entry.queuedFile ? (
           <UploadBadge />
         ) : (
-          <Text variant="secondary" color="muted-foreground" numberOfLines={2}>
-            {joinDetails(...entry.line_descriptions.map(description => description[language]))}
-          </Text>
+          <View className="w-full flex-row items-center gap-2">
+            <Text variant="secondary" color="muted-foreground" numberOfLines={1} className="flex-1">
+              {joinDetails(...entry.line_descriptions.map(description => description[language]))}
+            </Text>
+            <Badge label={t('done')} icon={Check} tone="success" />
+          </View>
         )}
       </View>
-      {!entry.queuedFile && <Badge label={t('done')} icon={Check} tone="success" />}
     </Pressable>
   );
 }

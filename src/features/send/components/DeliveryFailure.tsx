@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
 import type { Revision } from '../../../shared/api';
-import { Button, Card, Notice, Text } from '../../../shared/ui';
+import { Button, Notice, Text } from '../../../shared/ui';
 
 interface DeliveryFailureProps {
   /** Failed or bounced. */
@@ -15,32 +15,28 @@ interface DeliveryFailureProps {
 export function DeliveryFailure({ revision, isRetrying, onRetry }: DeliveryFailureProps) {
   const { t } = useTranslation(['send', 'common']);
   const cause = revision.failure_reason ?? 'bounced';
-  const notice = (
-    <Notice
-      tone="destructive"
-      icon={MailX}
-      title={t(`failure.${cause}.title`)}
-      message={t(`failure.${cause}.message`, { recipient: revision.recipient })}
-    />
-  );
-  if (cause === 'bounced') {
-    return notice;
-  }
   return (
-    <Card>
-      {notice}
+    <>
+      <Notice
+        tone="destructive"
+        icon={MailX}
+        title={t(`failure.${cause}.title`)}
+        message={t(`failure.${cause}.message`, { recipient: revision.recipient })}
+      />
       {revision.failure_detail ? (
         <Text variant="secondary" color="muted-foreground" selectable>
           {t('failure.detail', { detail: revision.failure_detail })}
         </Text>
       ) : null}
-      <Button
-        label={t('common:retry')}
-        icon={RotateCw}
-        variant="secondary"
-        isPending={isRetrying}
-        onPress={() => onRetry(revision)}
-      />
-    </Card>
+      {revision.state === 'failed' && (
+        <Button
+          label={t('common:retry')}
+          icon={RotateCw}
+          variant="secondary"
+          isPending={isRetrying}
+          onPress={() => onRetry(revision)}
+        />
+      )}
+    </>
   );
 }

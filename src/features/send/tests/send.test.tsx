@@ -189,7 +189,7 @@ test('the claim number can be corrected before sending', async () => {
 test('a Spanish user can send in English', async () => {
   await switchSpanishTabToEnglish();
 
-  await pressButton(/^Enviar suplemento/);
+  await pressButton('Enviar ($4,644.50)');
 
   await expectRequests(SEND_PATH, [{ language: 'en' }]);
 });
