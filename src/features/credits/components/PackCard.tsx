@@ -29,11 +29,12 @@ export function PackCard({ pack, isPending, isDisabled, onBuy, children }: PackC
           </Text>
         </View>
         <Button
-          label={pack.displayPrice}
+          // The spinner replaces the price, so that the button keeps its width.
+          label={isPending ? '' : pack.displayPrice}
           accessibilityLabel={t('packs.buy', { name, price: pack.displayPrice })}
           isPending={isPending}
           isDisabled={isDisabled}
-          className="min-w-[100px]"
+          className="min-w-[92px] !gap-0 !px-3"
           onPress={onBuy}
         />
       </View>

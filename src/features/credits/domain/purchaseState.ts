@@ -6,13 +6,21 @@ import {
 } from '../../../shared/api';
 import type { StoreTransaction } from '../../../shared/services';
 
-/** A state with a `transaction` is not final: its receipt is submitted again. */
+interface UnconfirmedState {
+  /** `unsent` means that the receipt has not reached the server. */
+  status: 'pending' | 'unsent';
+  transaction: StoreTransaction;
+}
+
 export type PurchaseState =
   | { status: 'succeeded'; creditCount: number }
   | { status: 'failed'; message?: string | null }
   | { status: 'canceled' | 'deferred' }
-  /** `unsent` means that the receipt has not reached the server. */
-  | { status: 'pending' | 'unsent'; transaction: StoreTransaction };
+  | UnconfirmedState;
+
+export function isUnconfirmed(state: PurchaseState | null): state is UnconfirmedState {
+  return state !== null && 'transaction' in state;
+}
 
 export async function confirmTransaction(
   transaction: StoreTransaction,

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useSubmitTransaction } from './useSubmitTransaction';
 import { useServices } from '../../../shared/services';
-import { confirmTransaction, type PurchaseState } from '../domain/purchaseState';
+import { confirmTransaction, isUnconfirmed, type PurchaseState } from '../domain/purchaseState';
 
 const POLL_INTERVAL_MS = 4000;
 
@@ -16,6 +16,7 @@ interface PurchaseRequest {
 /** Runs one purchase at a time, and polls a pending one while the screen is visible. */
 export function usePurchase() {
   const { billing } = useServices();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const submitTransaction = useSubmitTransaction();
   const [state, setState] = useState<PurchaseState | null>(null);
@@ -37,7 +38,7 @@ export function usePurchase() {
   });
 
   useEffect(() => {
-    if (!isFocused || !state || !('transaction' in state)) {
+    if (!isFocused || !isUnconfirmed(state)) {
       return;
     }
     let isCurrent = true;
@@ -52,6 +53,15 @@ export function usePurchase() {
       clearTimeout(timer);
     };
   }, [isFocused, state, submitTransaction]);
+
+  // The tab stays mounted, and a final result would be outdated at the next visit.
+  useEffect(
+    () =>
+      navigation.addListener('blur', () =>
+        setState(current => (isUnconfirmed(current) ? current : null)),
+      ),
+    [navigation],
+  );
 
   return {
     state,

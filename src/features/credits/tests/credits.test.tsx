@@ -155,6 +155,18 @@ test.each([
   expect(listRequestBodies('POST', '/purchases')).toEqual([]);
 });
 
+test('leaving the tab clears the result of a purchase', async () => {
+  await renderCredits('canceled');
+  await pressButton(BUY_LABEL);
+  await screen.findByText('Purchase canceled');
+
+  await userEvent.press(screen.getByLabelText('Claims'));
+  await userEvent.press(screen.getByLabelText('Credits'));
+
+  await screen.findByLabelText(BUY_LABEL);
+  expect(screen.queryByText('Purchase canceled')).toBeNull();
+});
+
 test('Retry loads the packs after the store was unavailable', async () => {
   const { billing } = await renderCredits('unavailable');
   await screen.findByText('The store isn’t available');
