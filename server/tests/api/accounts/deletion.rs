@@ -12,7 +12,10 @@ async fn populate_account(app: &TestApp) {
     for outcome in ["succeeded", "pending", "failed"] {
         submit_receipt(app, build_fake_receipt(app, outcome)).await.expect_success();
     }
-    app.upload_sample_estimate(&app.create_claim().await).await;
+    app.client.put("/prices/drip_edge", json!({ "unit_price": "3.10" })).await.expect_success();
+    let claim_id = app.create_opened_claim().await;
+    let links_path = format!("/claims/{claim_id}/client-links");
+    app.client.post(&links_path, json!({ "channel": "sms" })).await.expect_success();
     app.run_jobs().await;
 }
 

@@ -2,6 +2,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::{build_fake_receipt, list_history_values, submit_receipt};
+use crate::claims::ADDRESS;
 use crate::test_app::TestApp;
 
 #[sqlx::test]
@@ -35,4 +36,15 @@ async fn history_omits_the_purchases_of_other_users(pool: PgPool) {
     let history = app.create_other_client().await.get("/credits/history").await.body;
 
     assert_eq!(history, json!([]));
+}
+
+#[sqlx::test]
+async fn history_lists_a_newer_spend_first_with_its_claim_address(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    submit_receipt(&app, build_fake_receipt(&app, "succeeded")).await;
+
+    app.create_opened_claim().await;
+
+    assert_eq!(list_history_values(&app, "kind").await, ["spend", "purchase"]);
+    assert_eq!(list_history_values(&app, "claim_address").await[0], ADDRESS);
 }
