@@ -54,6 +54,14 @@ test('unconfirmed lines replace the Open button with their review', async () => 
   expect(screen.queryByRole('button', { name: OPEN_LABEL })).toBeNull();
 });
 
+test('checking the lines leads to the estimate review', async () => {
+  await renderFindings({ blocker: 'lines_unconfirmed' });
+
+  await pressButton('Check the lines');
+
+  expect(await screen.findByRole('heading', { name: 'What we read' })).toBeOnTheScreen();
+});
+
 test('opening the claim shows its counter', async () => {
   await renderFindings();
   stubResponse('POST', OPEN_PATH, buildOpenedClaim());
