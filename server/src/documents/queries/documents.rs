@@ -197,7 +197,8 @@ pub async fn delete_document(executor: impl PgExecutor<'_>, document_id: Uuid) -
 pub async fn is_frozen(executor: impl PgExecutor<'_>, document_id: Uuid) -> Result<bool> {
     query_scalar!(
         r#"select exists (
-               select from claims where baseline_document_id = $1 and sent_at is not null
+               select from counter_revisions
+               where baseline_document_id = $1 and state in ('sending', 'sent')
            ) as "exists!""#,
         document_id,
     )

@@ -1,11 +1,27 @@
 use eavemark_dev::api_client::ApiResponse;
-use eavemark_dev::samples::{SampleEstimate, build_report_pdf};
+use eavemark_dev::samples::{ROOF_SECTION, SampleEstimate, build_report_pdf};
 use serde_json::json;
 use sqlx::PgPool;
 
 use crate::test_app::TestApp;
 
 impl TestApp {
+    async fn get_baseline_id(&self, claim_id: &str) -> String {
+        self.get_claim(claim_id).await["baseline_document_id"].as_str().unwrap().to_owned()
+    }
+
+    async fn add_drip_edge_line(&self, claim_id: &str, document_id: &str) -> ApiResponse {
+        let line = json!({
+            "section": [ROOF_SECTION],
+            "line_no": "",
+            "description": "Drip edge",
+            "quantity": "246",
+            "unit": "LF",
+            "unit_price": "3.35",
+        });
+        self.client.post(&format!("/claims/{claim_id}/documents/{document_id}/lines"), line).await
+    }
+
     async fn upload_second_estimate(&self, claim_id: &str) -> String {
         self.upload_document(claim_id, SampleEstimate::build_unreconciled().to_pdf()).await
     }
@@ -106,4 +122,51 @@ async fn document_of_another_user_is_not_found(pool: PgPool) {
         let path = format!("/claims/{claim_id}/documents/{document_id}/estimate");
         other_client.get(&path).await.assert_error(404, "not_found");
     }
+}
+
+#[sqlx::test]
+async fn estimate_that_a_sent_counter_rests_on_cannot_change(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sendable_claim().await;
+    let later_id = app.upload_second_estimate(&claim_id).await;
+    let baseline_id = app.get_baseline_id(&claim_id).await;
+
+    app.mark_counter_sent(&claim_id).await.expect_success();
+
+    app.delete_document(&claim_id, &baseline_id).await.assert_error(409, "estimate_frozen");
+    app.add_drip_edge_line(&claim_id, &baseline_id).await.assert_error(409, "estimate_frozen");
+    app.select_estimate(&claim_id, &later_id).await.assert_error(409, "baseline_frozen");
+}
+
+#[sqlx::test]
+async fn later_estimate_can_be_corrected_after_sending(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sendable_claim().await;
+    app.mark_counter_sent(&claim_id).await.expect_success();
+    let later_id = app.upload_second_estimate(&claim_id).await;
+
+    let response = app.add_drip_edge_line(&claim_id, &later_id).await;
+
+    assert_eq!(response.status, 204);
+}
+
+#[sqlx::test]
+async fn added_line_removes_its_finding(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_analyzed_claim().await;
+    let previous_count = app.get_claim(&claim_id).await["finding_count"].as_i64().unwrap();
+
+    app.add_drip_edge_line(&claim_id, &app.get_baseline_id(&claim_id).await).await.expect_success();
+
+    assert_eq!(app.get_claim(&claim_id).await["finding_count"], previous_count - 1);
+}
+
+#[sqlx::test]
+async fn removing_the_only_estimate_returns_the_claim_to_draft(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_analyzed_claim().await;
+
+    app.delete_document(&claim_id, &app.get_baseline_id(&claim_id).await).await.expect_success();
+
+    assert_eq!(app.get_claim(&claim_id).await["status"], "draft");
 }
