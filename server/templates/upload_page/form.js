@@ -55,6 +55,7 @@ function addFiles(input, createEntry) {
   input.value = '';
   setSelection(entries);
   showError(lastError);
+  getElement('controls').scrollIntoView({ block: 'end' });
 }
 
 function findLimitError(entries, file) {

@@ -139,8 +139,21 @@ button:disabled {
 }
 progress {
   width: 100%;
-  height: 20px;
-  accent-color: var(--primary);
+  height: 10px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 5px;
+  background: var(--border);
+  appearance: none;
+}
+progress::-webkit-progress-bar {
+  background: none;
+}
+progress::-webkit-progress-value {
+  background: var(--primary);
+}
+progress::-moz-progress-bar {
+  background: var(--primary);
 }
 
 .initials,

@@ -39,7 +39,7 @@ export function EstimateSummaryCard({ review }: { review: EstimateReview }) {
             <Text variant="secondary" color="muted-foreground">
               {label}
             </Text>
-            <Text variant="secondaryStrong" className="shrink">
+            <Text variant="secondaryStrong" className="shrink grow text-right">
               {value}
             </Text>
           </View>

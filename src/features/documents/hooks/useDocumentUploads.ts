@@ -1,8 +1,10 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { createDocument, uploadLocalFile } from '../../../shared/api';
 import { invalidateClaim } from '../../../shared/query';
 import { useServices, type LocalFile } from '../../../shared/services';
+import { showToast } from '../../../shared/ui';
 
 export interface DocumentUpload {
   id: number;
@@ -19,6 +21,7 @@ let nextUploadId = 1;
 
 /** Uploads are kept in the query cache, so that leaving the claim loses none. */
 export function useDocumentUploads(claimId: string) {
+  const { t } = useTranslation('documents');
   const { fileSystem } = useServices();
   const queryClient = useQueryClient();
   const queryKey = ['documentUploads', claimId, 'transient'];
@@ -48,7 +51,11 @@ export function useDocumentUploads(claimId: string) {
         );
         fileIds = [...fileIds, storedFile.id];
       }
-      await createDocument(claimId, { file_ids: fileIds });
+      const document = await createDocument(claimId, { file_ids: fileIds });
+      // Only a document that the claim already had is read at once.
+      if (document.parse_status === 'parsed') {
+        showToast('success', t('upload.duplicate'));
+      }
       await invalidateClaim(queryClient, claimId);
       removeUpload(id);
     } catch (error) {

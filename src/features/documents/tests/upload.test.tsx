@@ -15,7 +15,7 @@ const PHOTOS = ['a.jpg', 'b.jpg'].map(name => ({
 
 async function renderAddSheet() {
   stubDocuments([]);
-  stubResponse('POST', DOCUMENTS_PATH, buildDocument());
+  stubResponse('POST', DOCUMENTS_PATH, buildDocument({ parse_status: 'pending' }));
   const services = await renderClaimTab(buildClaim(), 'Documents');
   services.filePicker.pickFiles.mockResolvedValue([PDF]);
   services.filePicker.pickPhotos.mockResolvedValue(PHOTOS);
@@ -41,6 +41,16 @@ test('a picked PDF is uploaded at once', async () => {
   await pressButton(/Choose a file/);
 
   await expectOneDocument(['file-1']);
+});
+
+test('a duplicate is pointed out', async () => {
+  stubFileIds('file-1');
+  await renderAddSheet();
+  stubResponse('POST', DOCUMENTS_PATH, buildDocument());
+
+  await pressButton(/Choose a file/);
+
+  expect(await screen.findByText('This claim already has that document')).toBeOnTheScreen();
 });
 
 test('several camera shots become one document', async () => {
