@@ -2,12 +2,19 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { View } from 'react-native';
 
-import { createClaim, createDocument, listClaims, uploadLocalFile } from '../../src/shared/api';
+import {
+  createClaim,
+  createDocument,
+  listClaims,
+  listDocuments,
+  uploadLocalFile,
+} from '../../src/shared/api';
 import { sendRequest } from '../../src/shared/api/httpClient';
 import { invalidateClaim } from '../../src/shared/query';
 import { useServices } from '../../src/shared/services';
 import { Button, IconButton, SectionLabel, showToast } from '../../src/shared/ui';
 
+const POLL_INTERVAL_MS = 200;
 const SAMPLE_ADDRESS = '4821 Pecan Hollow Dr, Plano, TX 75024';
 const SAMPLES = [
   { name: 'estimate', label: 'Estimate' },
@@ -39,6 +46,7 @@ export function SampleControls() {
       const claim = claims[0] ?? (await createClaim({ address: SAMPLE_ADDRESS }));
       const file = await uploadLocalFile(fileSystem, await downloadSample(sample));
       await createDocument(claim.id, { file_ids: [file.id] });
+      await waitUntilParsed(claim.id);
       await invalidateClaim(queryClient, claim.id);
       showToast('success', `Added to ${claim.address}`);
     },
@@ -65,4 +73,10 @@ export function SampleControls() {
       ))}
     </>
   );
+}
+
+async function waitUntilParsed(claimId: string) {
+  while ((await listDocuments(claimId)).documents.at(-1)?.parse_status === 'pending') {
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
 }

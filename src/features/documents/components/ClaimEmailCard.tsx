@@ -13,15 +13,15 @@ export function ClaimEmailCard({ email, onCopy }: { email: string; onCopy(): voi
           <Text variant="label" color="muted-foreground">
             {t('claimEmail.label')}
           </Text>
-          <Text variant="secondaryStrong" selectable>
-            {email}
-          </Text>
           <Text variant="secondary" color="muted-foreground">
             {t('claimEmail.hint')}
           </Text>
         </View>
         <IconButton icon={Copy} label={t('claimEmail.copy')} onPress={onCopy} />
       </View>
+      <Text variant="secondaryStrong" selectable>
+        {email}
+      </Text>
     </Card>
   );
 }
