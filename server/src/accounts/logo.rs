@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::{User, queries};
 use crate::error::{ApiError, ApiResult};
 use crate::files::{self, FileType};
-use crate::photos::decode_upright_image;
+use crate::photos::{decode_upright_image, is_image_in_use};
 use crate::state::AppState;
 
 const MAX_SIDE_PIXELS: u32 = 600;
@@ -25,7 +25,7 @@ pub async fn set_logo(state: &AppState, user_id: Uuid, upload_id: Uuid) -> ApiRe
         .await
         .context("logo encoding task failed")??;
     let logo = files::store_file(state, user_id, None, png).await?;
-    let is_upload_in_use = queries::is_image_in_use(&state.pool, upload_id).await?;
+    let is_upload_in_use = is_image_in_use(&state.pool, upload_id).await?;
     let obsolete_file_ids = if is_upload_in_use { Vec::new() } else { vec![upload_id] };
     replace_logo(state, user_id, Some(logo.id), obsolete_file_ids).await
 }

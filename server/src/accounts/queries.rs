@@ -105,12 +105,3 @@ pub async fn delete_user(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result
     query!("delete from users where id = $1", user_id).execute(executor).await?;
     Ok(())
 }
-
-pub async fn is_image_in_use(executor: impl PgExecutor<'_>, file_id: Uuid) -> Result<bool> {
-    query_scalar!(
-        r#"select exists (select from document_files where file_id = $1) as "exists!""#,
-        file_id
-    )
-    .fetch_one(executor)
-    .await
-}

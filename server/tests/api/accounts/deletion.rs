@@ -13,7 +13,9 @@ async fn populate_account(app: &TestApp) {
         submit_receipt(app, build_fake_receipt(app, outcome)).await.expect_success();
     }
     app.client.put("/prices/drip_edge", json!({ "unit_price": "3.10" })).await.expect_success();
-    let claim_id = app.create_opened_claim().await;
+    let claim_id = app.create_sendable_claim().await;
+    app.attach_photo(&claim_id, "valley", create_transparent_png(40, 30)).await.expect_success();
+    app.send_counter(&claim_id).await;
     let links_path = format!("/claims/{claim_id}/client-links");
     app.client.post(&links_path, json!({ "channel": "sms" })).await.expect_success();
     app.run_jobs().await;
