@@ -69,6 +69,17 @@ async fn pdf_identifies_the_company_and_the_claim(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn pdf_embeds_the_logo(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let file_id = app.client.upload_file("logo.png", create_photo(123, 45)).await.expect_id();
+    app.client.put("/account/logo", json!({ "file_id": file_id })).await.expect_success();
+
+    let pdf = app.download_counter_pdf(&app.create_opened_claim().await, "en").await;
+
+    assert!(String::from_utf8_lossy(&pdf).contains("/Width 123"));
+}
+
+#[sqlx::test]
 async fn response_headers_state_the_file_name_and_the_page_count(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let path = format!("/claims/{}/counter/pdf", app.create_opened_claim().await);

@@ -6,6 +6,7 @@ use supplement::find_forbidden_wording;
 
 use super::RECIPIENT;
 use crate::counter_pdf::{assert_contains_all, extract_pdf_pages};
+use crate::photos::create_photo;
 use crate::test_app::TestApp;
 
 #[sqlx::test]
@@ -138,5 +139,19 @@ async fn mark_as_sent_starts_the_reminder_without_a_mail(pool: PgPool) {
     let claim = app.get_claim(&claim_id).await;
     assert_eq!(claim["status"], "sent");
     assert_ne!(claim["next_reminder_at"], Value::Null);
+    assert!(app.fakes.mailer.list_messages().await.is_empty());
+}
+
+#[sqlx::test]
+async fn account_deletion_removes_photos_and_revisions(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sendable_claim().await;
+    app.attach_photo(&claim_id, "valley", create_photo(40, 30)).await.expect_success();
+    app.post_send(&claim_id, "key").await.expect_success();
+
+    app.client.delete("/account").await.expect_success();
+    app.run_jobs().await;
+
+    assert_eq!(app.count_stored_objects(), 0);
     assert!(app.fakes.mailer.list_messages().await.is_empty());
 }

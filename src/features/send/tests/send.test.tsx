@@ -161,6 +161,14 @@ test('a bounce asks for another address instead of a retry', async () => {
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
+test('an earlier revision opens its stored PDF', async () => {
+  await renderSendTab({ revisions: [buildRevision({ pdf_file_id: 'pdf-7' })] });
+
+  await pressButton(/Supplement No. 1/);
+
+  await waitFor(() => expect(listRequestBodies('GET', '/files/pdf-7')).toHaveLength(1));
+});
+
 test('Mark as sent needs no recipient', async () => {
   stubResponse('POST', `${CLAIM_PATH}/mark-sent`, buildRevision({ recipient: null }));
   await renderSendTab({ recipient: null });
