@@ -1,19 +1,22 @@
 //! Decides what a document is and assembles the result.
 
+use std::borrow::Cow;
+
 use crate::cover::read_cover;
 use crate::layout::{PageRows, Row, group_rows, remove_guide_pages};
+use crate::ocr::repair_page;
 use crate::reconciliation::{find_line_item_total, find_unreconciled_section, sum_counted_lines};
 use crate::report::read_report;
 use crate::summary::read_summary;
-use crate::table::read_item_table;
+use crate::table::{read_item_table, read_only_roof};
 use crate::{DocumentContent, Estimate, FailureReason, Page, RoofBlock, SectionNote, TextSource};
 
 /// The title of the PDF that this product sends, which insurers attach to their replies.
 const SUPPLEMENT_TITLE_KEY: &str = "supplementalestimate";
 
 pub fn parse_document(pages: &[Page]) -> DocumentContent {
-    let page_rows = pages.iter().zip(1..).map(|(page, number)| group_rows(page, number, ..));
-    let page_rows = remove_guide_pages(page_rows.collect());
+    let repaired_pages: Vec<Cow<Page>> = pages.iter().map(repair_page).collect();
+    let page_rows = group_pages(&repaired_pages);
     if let Some(estimate) = read_estimate(&page_rows) {
         DocumentContent::Estimate(Box::new(estimate))
     } else if let Some(report) = read_report(&page_rows) {
@@ -21,6 +24,12 @@ pub fn parse_document(pages: &[Page]) -> DocumentContent {
     } else {
         DocumentContent::Failed { failure_reason: find_failure_reason(pages) }
     }
+}
+
+/// Omits guide pages.
+pub fn group_pages<'a>(pages: &'a [Cow<Page>]) -> Vec<PageRows<'a>> {
+    let page_rows = pages.iter().zip(1..).map(|(page, number)| group_rows(page, number, ..));
+    remove_guide_pages(page_rows.collect())
 }
 
 fn read_estimate(pages: &[PageRows]) -> Option<Estimate> {
@@ -40,6 +49,9 @@ fn read_estimate(pages: &[PageRows]) -> Option<Estimate> {
             line.section = path.clone();
             estimate.lines.push(line);
         }
+    }
+    if estimate.roofs.is_empty() {
+        estimate.roofs.extend(read_only_roof(pages, &estimate.lines));
     }
     let total = table.total.or_else(|| find_line_item_total(&estimate.lines, &estimate.summary));
     estimate.summary.line_item_total = total;

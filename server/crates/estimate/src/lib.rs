@@ -6,7 +6,9 @@ mod document;
 mod layout;
 mod model;
 mod number;
+mod ocr;
 mod page;
+mod readings;
 mod reconciliation;
 mod report;
 mod summary;
@@ -15,5 +17,7 @@ mod text;
 
 pub use action::parse_line_action;
 pub use document::parse_document;
+pub use layout::find_median;
 pub use model::*;
 pub use page::{Page, TextSource, Word};
+pub use readings::{find_doubtful_pages, merge_reading};

@@ -20,6 +20,17 @@ pub enum DocumentContent {
     Failed { failure_reason: FailureReason },
 }
 
+impl DocumentContent {
+    /// Whether reading further pages, or the same pages again, has nothing to add.
+    pub fn is_complete(&self) -> bool {
+        match self {
+            Self::Estimate(estimate) => estimate.is_reconciled,
+            Self::MeasurementReport(_) => true,
+            Self::Failed { .. } => false,
+        }
+    }
+}
+
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum FailureReason {
@@ -99,7 +110,7 @@ pub struct EstimateLine {
     pub total: Option<Decimal>,
     pub counted_in_total: bool,
     pub is_paid_when_incurred: bool,
-    /// Set when the row came from OCR and its arithmetic does not hold.
+    /// Set when the row came from OCR and its arithmetic does not confirm it.
     pub is_unverified: bool,
     /// 1-based.
     pub page_number: u32,

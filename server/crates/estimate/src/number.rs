@@ -31,6 +31,14 @@ pub fn parse_amount(text: &str) -> Option<Decimal> {
     Some(if is_negative { -magnitude } else { magnitude })
 }
 
+/// Parses an amount whose decimal point OCR lost, such as `2,25122`.
+pub fn parse_hundredths(text: &str) -> Option<Decimal> {
+    let decimals_start = text.trim_end_matches(SIGN_SUFFIXES).len().checked_sub(2)?;
+    let (whole, decimals) = text.split_at_checked(decimals_start)?;
+    let has_whole_part = whole.ends_with(|c: char| c.is_ascii_digit());
+    parse_amount(&format!("{}.{decimals}", whole.replace('.', ","))).filter(|_| has_whole_part)
+}
+
 /// Returns the byte length of the amount that `text` starts with.
 pub fn measure_leading_amount(text: &str) -> Option<usize> {
     let decimals_end = text.find('.')? + 3;

@@ -1,10 +1,13 @@
 //! Compares the lines that were read with the printed totals.
 
+use std::collections::HashSet;
+
 use rust_decimal::Decimal;
 
+use crate::layout::PageRows;
 use crate::table::Section;
 use crate::text::{contains_any, to_key};
-use crate::{EstimateLine, EstimateSummary, UnreconciledSection};
+use crate::{EstimateLine, EstimateSummary, TextSource, UnreconciledSection};
 
 const DEFERRAL_NOTE_KEYS: &[&str] = &["incurred", "paidwhen", "payablewhen"];
 
@@ -30,6 +33,22 @@ pub fn resolve_deferred_lines(section: &mut Section) {
             line.counted_in_total = is_counted(line);
             line.is_paid_when_incurred = !line.counted_in_total;
         }
+    }
+}
+
+/// OCR can lose a struck line entirely, and no total includes it. Its deferral note then follows
+/// the counted line above it, before a gap in the numbering.
+pub fn mark_lost_deferred_lines(sections: &mut [Section], pages: &[PageRows]) {
+    let lines = sections.iter().flat_map(|section| &section.lines);
+    let numbers: HashSet<u32> = lines.filter_map(|line| line.line_no.parse().ok()).collect();
+    let is_scanned = |page_number| {
+        pages.iter().any(|page| page.number == page_number && page.page.source == TextSource::Ocr)
+    };
+    for line in sections.iter_mut().flat_map(|section| &mut section.lines) {
+        line.is_unverified |= is_scanned(line.page_number)
+            && line.counted_in_total
+            && line.line_no.parse().is_ok_and(|number: u32| !numbers.contains(&(number + 1)))
+            && has_deferral_note(line);
     }
 }
 

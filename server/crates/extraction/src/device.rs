@@ -5,7 +5,7 @@ use hayro::hayro_interpret::hayro_cmap::BfString;
 use hayro::hayro_interpret::{
     BlendMode, ClipPath, Device, GlyphDrawMode, Image, Paint, PathDrawMode, SoftMask,
 };
-use hayro::vello_cpu::kurbo::{Affine, BezPath, PathSeg, Point, Rect, Shape, Vec2};
+use hayro::vello_cpu::kurbo::{Affine, BezPath, PathSeg, Point, Rect, Shape, Size, Vec2};
 
 const UNITS_PER_EM: f64 = 1000.0;
 /// The height of a glyph's visual center above its baseline, in font units.
@@ -33,8 +33,10 @@ pub struct Segment {
 pub struct TextDevice {
     pub glyphs: Vec<PositionedGlyph>,
     pub segments: Vec<Segment>,
-    /// Whether the page draws an image, a curve or a glyph without a Unicode value.
-    pub has_graphics: bool,
+    /// Whether the page draws a curve or a glyph without a Unicode value.
+    pub has_outlines: bool,
+    /// The size in points of one pixel of the page's finest image.
+    pub pixel_size: Option<Size>,
     page_bounds: Rect,
     clip_stack: Vec<Rect>,
 }
@@ -44,7 +46,8 @@ impl TextDevice {
         Self {
             glyphs: Vec::new(),
             segments: Vec::new(),
-            has_graphics: false,
+            has_outlines: false,
+            pixel_size: None,
             page_bounds,
             clip_stack: Vec::new(),
         }
@@ -65,7 +68,7 @@ impl<'a> Device<'a> for TextDevice {
         draw_mode: &GlyphDrawMode,
     ) {
         let Some((text, advance)) = decode_glyph(glyph) else {
-            self.has_graphics = true;
+            self.has_outlines = true;
             return;
         };
         let matrix = transform * glyph_transform;
@@ -99,7 +102,7 @@ impl<'a> Device<'a> for TextDevice {
         let clip_bounds = self.get_clip_bounds();
         for segment in path.segments() {
             let PathSeg::Line(line) = segment else {
-                self.has_graphics = true;
+                self.has_outlines = true;
                 return;
             };
             let bounds = (transform * line).bounding_box();
@@ -109,8 +112,9 @@ impl<'a> Device<'a> for TextDevice {
         }
     }
 
-    fn draw_image(&mut self, _: Image<'a, '_>, _: Affine) {
-        self.has_graphics = true;
+    fn draw_image(&mut self, _: Image<'a, '_>, transform: Affine) {
+        let size = transform.transform_rect_bbox(Rect::new(0.0, 0.0, 1.0, 1.0)).size();
+        self.pixel_size = Some(self.pixel_size.map_or(size, |finest| finest.min(size)));
     }
 
     fn push_clip_path(&mut self, clip_path: &ClipPath) {

@@ -3,11 +3,14 @@
 use std::collections::HashMap;
 
 use super::{PageRows, Row, iterate_rows};
+use crate::TextSource;
 use crate::text::{is_digits, to_key};
 
 /// Fractions of the page height.
 const HEADER_BOTTOM: f32 = 0.2;
 const FOOTER_TOP: f32 = 0.88;
+/// A photo includes the surroundings of the sheet.
+const OCR_FOOTER_TOP: f32 = 0.7;
 
 /// Removes each page's number, and the leading and trailing rows that are printed at the same
 /// height on `min_page_count` pages. A page header ends at the table's header.
@@ -21,7 +24,10 @@ pub fn remove_margin_rows(
         baselines_by_key.entry(row.key.clone()).or_default().push(row.baseline);
     }
     let is_margin_row = |row: &&Row| {
-        let is_level = |baseline: &&f32| (**baseline - row.baseline).abs() < row.font_size;
+        // Each photo is framed differently.
+        let is_level = |baseline: &&f32| {
+            row.source == TextSource::Ocr || (**baseline - row.baseline).abs() < row.font_size
+        };
         let repeat_count = baselines_by_key[&row.key].iter().filter(is_level).count();
         repeat_count >= min_page_count && row.count_amounts() == 0 && !is_table_header(row)
     };
@@ -57,5 +63,6 @@ pub fn find_page_number_row(page: &PageRows) -> Option<usize> {
 }
 
 fn is_in_footer(row: &Row, page: &PageRows) -> bool {
-    row.baseline > FOOTER_TOP * page.page.height
+    let footer_top = if row.source == TextSource::Ocr { OCR_FOOTER_TOP } else { FOOTER_TOP };
+    row.baseline > footer_top * page.page.height
 }

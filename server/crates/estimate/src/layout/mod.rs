@@ -7,4 +7,7 @@ mod tokens;
 
 pub use guide::remove_guide_pages;
 pub use margins::remove_margin_rows;
-pub use row::{PageRows, Row, Span, find_median, group_rows, iterate_rows, join_paragraphs};
+pub use row::{
+    PageRows, Row, Span, find_median, group_rows, is_same_row, iterate_rows, join_paragraphs,
+};
+pub use tokens::split_word;

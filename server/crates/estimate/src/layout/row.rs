@@ -133,9 +133,9 @@ pub fn group_rows(page: &Page, number: u32, font_sizes: impl RangeBounds<f32>) -
     PageRows { page, number, rows }
 }
 
-fn is_same_row(median_word: &Word, word: &Word) -> bool {
-    let font_size = median_word.font_size.min(word.font_size);
-    word.baseline - median_word.baseline <= MAX_BASELINE_OFFSET_EM * font_size
+pub fn is_same_row(word: &Word, other: &Word) -> bool {
+    let font_size = word.font_size.min(other.font_size);
+    (word.baseline - other.baseline).abs() <= MAX_BASELINE_OFFSET_EM * font_size
 }
 
 fn build_row(mut words: Vec<Word>, page_number: u32, source: TextSource) -> Row {

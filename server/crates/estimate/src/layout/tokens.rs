@@ -11,14 +11,22 @@ pub fn split_joined_word(word: &Word) -> Vec<Word> {
     let mut parts = Vec::new();
     let mut remainder = word.clone();
     while let Some(index) = find_boundary(&remainder.text) {
-        let fraction = index as f32 / remainder.text.len() as f32;
-        let boundary = remainder.left + (remainder.right - remainder.left) * fraction;
-        let text = remainder.text.drain(..index).collect();
-        parts.push(Word { text, right: boundary, ..remainder });
-        remainder.left = boundary;
+        let [part, rest] = split_word(remainder, index);
+        parts.push(part);
+        remainder = rest;
     }
     parts.push(remainder);
     parts
+}
+
+pub fn split_word(word: Word, byte_index: usize) -> [Word; 2] {
+    let fraction = byte_index as f32 / word.text.len() as f32;
+    let boundary = word.left + (word.right - word.left) * fraction;
+    let (first, second) = word.text.split_at(byte_index);
+    [
+        Word { text: first.to_owned(), right: boundary, ..word },
+        Word { text: second.to_owned(), left: boundary, ..word },
+    ]
 }
 
 fn find_boundary(text: &str) -> Option<usize> {

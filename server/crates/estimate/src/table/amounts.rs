@@ -3,9 +3,9 @@
 use rust_decimal::{Decimal, dec};
 
 use super::header::{Header, Pricing};
-use crate::Word;
 use crate::layout::Span;
-use crate::number::parse_amount;
+use crate::number::{parse_amount, parse_hundredths};
+use crate::{TextSource, Word};
 
 /// The removal and the replacement of one line are rounded separately.
 const ROUNDING_TOLERANCE: Decimal = dec!(0.015);
@@ -26,12 +26,23 @@ pub struct LineAmounts {
     pub total: Option<Decimal>,
     /// Whether quantity × price + tax and markup = total.
     pub is_verified: bool,
+    /// The difference between the two sides of that equation.
+    pub error: Decimal,
+    pub total_span: Option<Span>,
 }
 
-pub fn collect_amounts(words: &[Word]) -> Vec<Amount> {
+pub fn collect_amounts(words: &[Word], source: TextSource) -> Vec<Amount> {
     let to_amount =
-        |word: &Word| Some(Amount { value: parse_amount(&word.text)?, span: word.into() });
+        |word: &Word| Some(Amount { value: parse_cell(word, source)?, span: word.into() });
     words.iter().filter_map(to_amount).collect()
+}
+
+/// Parses a word in a column of numbers with two decimals.
+pub fn parse_cell(word: &Word, source: TextSource) -> Option<Decimal> {
+    match source {
+        TextSource::Embedded => parse_amount(&word.text),
+        TextSource::Ocr => parse_amount(&word.text).or_else(|| parse_hundredths(&word.text)),
+    }
 }
 
 /// Returns the index of the amount that is printed under the total's title.
@@ -52,7 +63,7 @@ pub fn assign_amounts(amounts: &[Amount], quantity: Decimal, header: &Header) ->
         Pricing::TotalOnly => (0, Decimal::ZERO),
     };
     let split = |(price_count, markup_count): (usize, usize)| {
-        let total = amounts.get(price_count + markup_count)?.value;
+        let &Amount { value: total, span } = amounts.get(price_count + markup_count)?;
         let price = sum_values(&amounts[..price_count]);
         let tax_and_markup = sum_values(&amounts[price_count..][..markup_count]);
         // A credit line can print its sign on the total alone.
@@ -62,6 +73,8 @@ pub fn assign_amounts(amounts: &[Amount], quantity: Decimal, header: &Header) ->
             tax_and_markup,
             total: Some(total),
             is_verified: error.abs() <= ROUNDING_TOLERANCE && tax_and_markup.abs() <= total.abs(),
+            error: error.abs(),
+            total_span: Some(span),
         })
     };
     list_column_counts(declared_price_count, header.markup_count)

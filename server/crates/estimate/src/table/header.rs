@@ -60,6 +60,7 @@ pub struct Header {
     /// Whether a category, a selector and an action precede each description.
     pub has_codes: bool,
     pub font_size: f32,
+    pub page_number: u32,
 }
 
 impl Header {
@@ -103,17 +104,19 @@ pub fn find_headers(rows: &[Row]) -> Vec<(Range<usize>, Header)> {
     headers
 }
 
+pub fn iterate_title_keys() -> impl Iterator<Item = &'static str> {
+    [QUANTITY_KEYS, UNIT_PRICE_KEYS, PRICE_PART_KEYS, MARKUP_KEYS, TEXT_COLUMN_KEYS, OTHER_KEYS]
+        .into_iter()
+        .flatten()
+        .copied()
+}
+
 /// Tolerates a minority of other words: unknown columns, sketch labels and misread titles.
 pub fn is_header_row(row: &Row) -> bool {
-    let vocabulary = [
-        QUANTITY_KEYS,
-        UNIT_PRICE_KEYS,
-        PRICE_PART_KEYS,
-        MARKUP_KEYS,
-        TEXT_COLUMN_KEYS,
-        OTHER_KEYS,
-    ];
-    let is_title = |word: &&Word| vocabulary.iter().any(|keys| has_key(word, keys));
+    let is_title = |word: &&Word| {
+        let key = to_key(&word.text);
+        iterate_title_keys().any(|title| title == key)
+    };
     let lowercase_count =
         row.words.iter().filter(|word| word.text.starts_with(char::is_lowercase)).count();
     row.words.iter().filter(is_title).count() * 2 > row.words.len()
@@ -151,6 +154,7 @@ fn parse_header(rows: &[Row], font_size: f32) -> Option<Header> {
         has_unit_column: count_columns(&["per"]) > 0,
         has_codes: words.iter().any(|word| has_key(word, &["sel"])),
         font_size,
+        page_number: rows[0].page_number,
     })
 }
 

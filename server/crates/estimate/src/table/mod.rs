@@ -3,6 +3,7 @@
 mod amounts;
 mod description;
 mod header;
+mod illegible;
 mod item;
 mod quantity;
 mod reader;
@@ -16,10 +17,11 @@ use std::collections::HashSet;
 use rust_decimal::Decimal;
 
 use crate::layout::{PageRows, find_median, group_rows, remove_margin_rows};
-use crate::reconciliation::resolve_deferred_lines;
-pub use header::find_headers;
+use crate::reconciliation::{mark_lost_deferred_lines, resolve_deferred_lines};
 use header::is_header_row;
+pub use header::{find_headers, iterate_title_keys};
 use reader::TableReader;
+pub use roof::read_only_roof;
 pub use sections::Section;
 
 /// Sketch labels are 6 points high beside tables of 8 to 10 points.
@@ -59,6 +61,7 @@ pub fn read_item_table(pages: &[PageRows]) -> Option<ItemTable> {
     let mut table = merge_tables(reader.finish())?;
     sections::make_paths_unique(&mut table.sections);
     table.sections.iter_mut().for_each(resolve_deferred_lines);
+    mark_lost_deferred_lines(&mut table.sections, &pages);
     Some(table)
 }
 

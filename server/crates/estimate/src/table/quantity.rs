@@ -2,14 +2,17 @@
 
 use rust_decimal::Decimal;
 
-use super::amounts::{LineAmounts, assign_amounts, collect_amounts};
+use super::amounts::{LineAmounts, assign_amounts, collect_amounts, parse_cell};
 use super::header::Header;
-use crate::Word;
 use crate::layout::{Row, Span};
 use crate::number::{parse_amount, parse_number};
+use crate::ocr::correct_unit;
+use crate::{TextSource, Word};
 
 const MAX_QUANTITY_OFFSET_EM: f32 = 5.0;
 const MAX_UNIT_LENGTH: usize = 5;
+/// A price and a total.
+const MIN_AMOUNT_COUNT: usize = 2;
 
 pub struct QuantityRow<'a> {
     pub row: &'a Row,
@@ -18,6 +21,8 @@ pub struct QuantityRow<'a> {
     /// The quantity and the words after it.
     pub trailing_words: &'a [Word],
     pub quantity: Decimal,
+    /// The quantity that the price is multiplied by.
+    pub priced_quantity: Decimal,
     pub unit: String,
     pub amounts: LineAmounts,
     /// The distance from the quantity to its title, in points.
@@ -36,10 +41,38 @@ pub fn parse_quantity_row<'a>(row: &'a Row, header: &Header) -> Option<QuantityR
         })
 }
 
+/// Recognizes an OCR row that has an item's amounts, but whose quantity or unit is illegible.
+pub fn parse_damaged_row<'a>(row: &'a Row, header: &Header) -> Option<QuantityRow<'a>> {
+    let starts_cell =
+        |index: usize| index == 0 || row.is_cell_gap(&row.words[index - 1], &row.words[index]);
+    let index = (0..row.words.len()).find(|&index| {
+        row.source == TextSource::Ocr
+            && starts_cell(index)
+            && row.words[index].right + row.font_size >= header.quantity.left
+    })?;
+    let (leading_words, trailing_words) = row.words.split_at(index);
+    let price_index = trailing_words.iter().position(|word| word.left > header.quantity.right)?;
+    let (quantity_words, cells) = trailing_words.split_at(price_index);
+    let quantity = quantity_words.first().and_then(|word| parse_quantity(word, row, header));
+    let quantity = quantity.unwrap_or_default();
+    let unit = trailing_words.iter().find_map(|word| correct_unit(&word.text));
+    let amounts = collect_amounts(cells, row.source);
+    (amounts.len() >= MIN_AMOUNT_COUNT).then(|| QuantityRow {
+        row,
+        leading_words,
+        trailing_words,
+        quantity,
+        priced_quantity: quantity,
+        unit: unit.unwrap_or_default().to_owned(),
+        amounts: assign_amounts(&amounts, quantity, header),
+        column_offset: 0.0,
+    })
+}
+
 fn parse_candidate<'a>(row: &'a Row, index: usize, header: &Header) -> Option<QuantityRow<'a>> {
     let (leading_words, trailing_words) = row.words.split_at(index);
     let (quantity_word, mut cells) = trailing_words.split_first()?;
-    let quantity = parse_number(&quantity_word.text)?;
+    let quantity = parse_quantity(quantity_word, row, header)?;
     let column_offset = Span::from(quantity_word).measure_gap(header.quantity);
     if column_offset > MAX_QUANTITY_OFFSET_EM * row.font_size {
         return None;
@@ -49,14 +82,29 @@ fn parse_candidate<'a>(row: &'a Row, index: usize, header: &Header) -> Option<Qu
     if rounded_quantity.is_some() {
         cells = &cells[1..];
     }
-    let unit = find_unit(cells, header)?;
-    let amounts =
-        assign_amounts(&collect_amounts(cells), rounded_quantity.unwrap_or(quantity), header);
+    let unit = find_unit(cells, row.source, header)?;
+    let priced_quantity = rounded_quantity.unwrap_or(quantity);
+    let amounts = assign_amounts(&collect_amounts(cells, row.source), priced_quantity, header);
     if unit.contains(char::is_lowercase) && !amounts.is_verified {
         return None;
     }
     let unit = unit.to_uppercase();
-    Some(QuantityRow { row, leading_words, trailing_words, quantity, unit, amounts, column_offset })
+    Some(QuantityRow {
+        row,
+        leading_words,
+        trailing_words,
+        quantity,
+        priced_quantity,
+        unit,
+        amounts,
+        column_offset,
+    })
+}
+
+/// Only Symbility prints a quantity without decimals, so elsewhere OCR has lost the point.
+fn parse_quantity(word: &Word, row: &Row, header: &Header) -> Option<Decimal> {
+    let printed = parse_number(&word.text)?;
+    Some(parse_cell(word, row.source).filter(|_| !header.has_unit_column).unwrap_or(printed))
 }
 
 fn parse_rounded_quantity(text: &str) -> Option<Decimal> {
@@ -64,18 +112,23 @@ fn parse_rounded_quantity(text: &str) -> Option<Decimal> {
 }
 
 /// A `Per` column follows the price, and is blank for some lump sums.
-fn find_unit<'a>(cells: &'a [Word], header: &Header) -> Option<&'a str> {
+fn find_unit<'a>(cells: &'a [Word], source: TextSource, header: &Header) -> Option<&'a str> {
     let (first, others) = cells.split_first()?;
-    if !header.has_unit_column || parse_amount(&first.text).is_none() {
-        return parse_unit(first);
+    if !header.has_unit_column || parse_cell(first, source).is_none() {
+        return parse_unit(first, source);
     }
     let mut before_total = others.iter().take_while(|word| word.left < header.total.left);
-    Some(before_total.find_map(parse_unit).unwrap_or_default())
+    Some(before_total.find_map(|word| parse_unit(word, source)).unwrap_or_default())
 }
 
 /// Price lists define their own units, so any short code is one.
-fn parse_unit(word: &Word) -> Option<&str> {
+fn parse_unit(word: &Word, source: TextSource) -> Option<&str> {
     let unit = word.text.split(['[', '*', '@']).next()?;
+    if source == TextSource::Ocr
+        && let Some(corrected) = correct_unit(unit)
+    {
+        return Some(corrected);
+    }
     let is_code = unit.len() <= MAX_UNIT_LENGTH
         && unit.starts_with(char::is_alphabetic)
         && unit.chars().all(char::is_alphanumeric);

@@ -6,8 +6,9 @@ use std::mem;
 use super::ItemTable;
 use super::description::{DescriptionParts, locate_description, parse_line_number};
 use super::header::{Header, find_headers};
+use super::illegible::{build_illegible_line, starts_illegible_line};
 use super::item::Item;
-use super::quantity::{QuantityRow, parse_quantity_row};
+use super::quantity::{QuantityRow, parse_damaged_row, parse_quantity_row};
 use super::sections::SectionBuilder;
 use super::totals::{TotalLabel, TotalRow, parse_total_row};
 use crate::layout::{Row, join_paragraphs};
@@ -18,7 +19,7 @@ pub struct TableReader<'a> {
     header: Option<Header>,
     /// True from a header to the total that ends its table.
     is_table_open: bool,
-    has_numbered_lines: bool,
+    last_line_number: Option<u32>,
     item: Option<Item<'a>>,
     text_rows: Vec<&'a Row>,
     sections: SectionBuilder<'a>,
@@ -82,10 +83,15 @@ impl<'a> TableReader<'a> {
     }
 
     fn read_table_row(&mut self, row: &'a Row, header: Header) {
-        if let Some(item) =
-            parse_quantity_row(row, &header).and_then(|cells| self.start_item(cells, header))
-        {
+        let cells = parse_quantity_row(row, &header).or_else(|| parse_damaged_row(row, &header));
+        if let Some(item) = cells.and_then(|cells| self.start_item(cells, header)) {
             self.flush_text();
+            let number = parse_line_number(&item.words).map(|number| number.value);
+            self.last_line_number = number.or(self.last_line_number);
+            // In a photo taken at an angle, the columns drift away from their titles.
+            if row.source == TextSource::Ocr && item.cells.amounts.is_verified {
+                self.header = item.cells.amounts.total_span.map(|total| Header { total, ..header });
+            }
             self.item = Some(item);
         } else if row.left() < header.total.left {
             // Rows further right are the condition and depreciation cells of the item above.
@@ -104,19 +110,29 @@ impl<'a> TableReader<'a> {
 
         // Among numbered lines, a row without a number is a note, unless OCR lost the number.
         let is_numbered = parse_line_number(&words).is_some();
-        let can_omit_number = !self.has_numbered_lines || cells.row.source == TextSource::Ocr;
+        let can_omit_number =
+            self.last_line_number.is_none() || cells.row.source == TextSource::Ocr;
         let is_item = is_numbered || (can_omit_number && cells.amounts.is_verified);
         if !is_item {
             return None;
         }
-        self.has_numbered_lines |= is_numbered;
         self.text_rows.truncate(start_index);
         Some(Item { words, page_number, cells, header, can_wrap: !own_words.is_empty() })
     }
 
-    /// Attaches the held text to the latest item, or to the section if it has no item yet.
     fn flush_text(&mut self) {
-        let rows = mem::take(&mut self.text_rows);
+        let mut rows = mem::take(&mut self.text_rows);
+        let previous_number = self.last_line_number.unwrap_or(0);
+        let starts_line = |row: &&Row| starts_illegible_line(row, previous_number);
+        let illegible_rows =
+            rows.split_off(rows.iter().position(starts_line).unwrap_or(rows.len()));
+        self.attach_text(rows);
+        let row_groups = illegible_rows.chunk_by(|_, row| !starts_line(row));
+        self.sections.current.lines.extend(row_groups.filter_map(build_illegible_line));
+    }
+
+    /// Attaches `rows` to the latest item, or to the section if it has no item yet.
+    fn attach_text(&mut self, rows: Vec<&'a Row>) {
         if let Some(item) = self.item.take() {
             self.sections.current.lines.push(item.into_line(&rows));
             return;

@@ -2,15 +2,17 @@
 
 use rust_decimal::Decimal;
 
-use crate::RoofBlock;
-use crate::layout::Row;
+use crate::layout::{PageRows, Row, iterate_rows};
 use crate::number::parse_number;
 use crate::text::{match_key, starts_with_any, to_key};
+use crate::{EstimateLine, RoofBlock};
+
+const GRAND_TOTAL_KEY: &str = "grandtotalareas";
 
 /// `rows` lie between a section's start and its first line.
 pub fn read_roof_block(rows: &[&Row]) -> Option<RoofBlock> {
     // Area totals repeat the labels, summed over damaged and undamaged roofs.
-    let is_area_total = |row: &&Row| starts_with_any(&row.key, &["areatotals", "grandtotalareas"]);
+    let is_area_total = |row: &&Row| starts_with_any(&row.key, &["areatotals", GRAND_TOTAL_KEY]);
     let rows = rows.split(is_area_total).next()?;
     let find = |xactimate_key: &str, symbility_keys: &[&str]| {
         rows.iter().find_map(|row| find_value_before(row, xactimate_key)).or_else(|| {
@@ -27,6 +29,18 @@ pub fn read_roof_block(rows: &[&Row]) -> Option<RoofBlock> {
         hip_lf: find("totalhiplength", &["hip", "hips"]),
         valley_lf: find("totalvalleylength", &["valley", "valleys"]),
     })
+}
+
+/// Reads the measurements under `Grand Total Areas`. They are summed over all roofs, undamaged ones
+/// included, so they are used only if one section has every line in squares and one of those lines
+/// covers the whole area.
+pub fn read_only_roof(pages: &[PageRows], lines: &[EstimateLine]) -> Option<RoofBlock> {
+    let rows = iterate_rows(pages).skip_while(|row| !row.key.starts_with(GRAND_TOTAL_KEY));
+    let roof = read_roof_block(&rows.skip(1).collect::<Vec<_>>())?;
+    let roof_lines: Vec<&EstimateLine> = lines.iter().filter(|line| line.unit == "SQ").collect();
+    let section = &roof_lines.iter().find(|line| Some(line.quantity) == roof.squares)?.section;
+    let is_only_roof = roof_lines.iter().all(|line| line.section == *section);
+    is_only_roof.then(|| RoofBlock { section: section.clone(), ..roof })
 }
 
 /// Reads `27.26 Number of Squares`.

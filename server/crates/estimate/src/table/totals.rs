@@ -2,12 +2,12 @@
 
 use rust_decimal::Decimal;
 
-use super::amounts::{collect_amounts, find_total_index};
-use super::header::Header;
-use crate::Word;
+use super::amounts::{collect_amounts, find_total_index, parse_cell};
+use super::header::{Header, Pricing};
 use crate::layout::Row;
 use crate::number::parse_amount;
 use crate::text::{join_words, match_key, to_key};
+use crate::{TextSource, Word};
 
 const MAX_WRAPPED_ROW_COUNT: usize = 3;
 /// Where base service charges follow the lines, the subtotal comes first and is their sum.
@@ -41,11 +41,25 @@ pub fn parse_total_row(rows: &[Row], header: &Header, is_table_open: bool) -> Op
     if !has_cells || !rows.iter().any(|row| row.key.contains("total")) {
         return None;
     }
-    let words: Vec<Word> = rows.iter().flat_map(|row| row.words.clone()).collect();
-    let amounts = collect_amounts(&words);
-    let label_words: Vec<Word> =
-        words.into_iter().filter(|word| parse_amount(&word.text).is_none()).collect();
-    let total_index = find_total_index(&amounts, header);
+    let Row { source, page_number, .. } = rows[0];
+    // A name can include a number, such as `Unit 204`.
+    let is_amount = |word: &Word| {
+        parse_amount(&word.text).is_some()
+            || (word.left > header.quantity.right.midpoint(header.total.left)
+                && parse_cell(word, source).is_some())
+    };
+    let (amount_words, label_words): (Vec<Word>, Vec<Word>) =
+        rows.iter().flat_map(|row| row.words.clone()).partition(is_amount);
+    let amounts = collect_amounts(&amount_words, source);
+    // The columns of one scanned page do not line up with those of another.
+    let total_index = if source == TextSource::Ocr
+        && page_number != header.page_number
+        && !header.has_unit_column
+    {
+        Some(header.markup_count + usize::from(header.pricing == Pricing::Extended))
+    } else {
+        find_total_index(&amounts, header)
+    };
     let is_grand_total = GRAND_TOTAL_KEYS.iter().any(|key| match_key(&label_words, key).is_some());
     let (label, index) = if is_grand_total {
         (TotalLabel::Grand, total_index.or(Some(header.markup_count)))

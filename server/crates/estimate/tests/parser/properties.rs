@@ -79,8 +79,9 @@ proptest! {
     #[test]
     fn corrupted_words_give_a_result_that_survives_json(
         edits in vec((any::<Index>(), "[-0-9.,$()*:/ASé²]{0,32}", proptest::num::f32::ANY), 1..6),
+        is_scan: bool,
     ) {
-        let mut page = build_page(TABLE);
+        let mut page = if is_scan { build_ocr_page(TABLE) } else { build_page(TABLE) };
         for (index, text, coordinate) in edits {
             let word = index.get_mut(&mut page.words);
             word.text = text;

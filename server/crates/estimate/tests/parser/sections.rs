@@ -159,3 +159,24 @@ fn area_totals_are_not_a_roof_block() {
 
     assert_eq!(estimate.roofs, []);
 }
+
+const ROOF_WITHOUT_MEASUREMENTS: &str = "
+ 1. Tear off shingles         20.00 SQ       60.00   0.00  1,200.00    (0.00)  1,200.00
+ Totals: Roof                                        0.00  1,200.00      0.00  1,200.00
+ Line Item Totals: BRAMWELL                          0.00  1,200.00      0.00  1,200.00
+ Grand Total Areas:";
+
+#[test]
+fn only_roof_takes_the_grand_total_areas() {
+    let estimate = parse_table(&format!("{ROOF_WITHOUT_MEASUREMENTS}\n 20.00 Number of Squares"));
+
+    assert_eq!(estimate.roofs[0].section, ["Roof"]);
+    assert_eq!(estimate.roofs[0].squares, Some(dec!(20.00)));
+}
+
+#[test]
+fn grand_total_areas_that_include_another_roof_are_ignored() {
+    let estimate = parse_table(&format!("{ROOF_WITHOUT_MEASUREMENTS}\n 26.50 Number of Squares"));
+
+    assert_eq!(estimate.roofs, []);
+}

@@ -7,6 +7,12 @@ pub const FONT_SIZE: f32 = 10.0;
 pub const LIGATURE: &str = "\u{1}";
 const FONT_NAME: Name = Name(b"F1");
 
+/// A complete, reconciled table.
+pub const TABLE: &str = "
+DESCRIPTION         QUANTITY   UNIT PRICE    TAX      RCV
+1. Drip edge       100.00 LF         3.00   6.00   306.00
+Line Item Totals: BRAMWELL                  6.00   306.00";
+
 /// Sets the size in the text matrix, with a font size of 1, as many estimate printers do.
 pub fn draw_text(content: &mut Content, x: f32, y: f32, text: &str) {
     content.begin_text().set_font(FONT_NAME, 1.0);
@@ -45,10 +51,12 @@ pub fn build_pdf_with(
     pdf.finish()
 }
 
+pub fn draw_rows(content: &mut Content, text: &str) {
+    for (index, row) in text.lines().enumerate() {
+        draw_text(content, 36.0, 740.0 - 1.6 * FONT_SIZE * index as f32, row);
+    }
+}
+
 pub fn build_text_pdf(text: &str) -> Vec<u8> {
-    build_pdf(|content| {
-        for (index, row) in text.lines().enumerate() {
-            draw_text(content, 36.0, 740.0 - 1.6 * FONT_SIZE * index as f32, row);
-        }
-    })
+    build_pdf(|content| draw_rows(content, text))
 }

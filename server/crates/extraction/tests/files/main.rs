@@ -1,4 +1,6 @@
 mod builder;
 mod command;
 mod failures;
+mod images;
+mod ocr;
 mod words;
