@@ -21,11 +21,18 @@ create table claims (
     previous_status claim_status not null default 'draft',
     finding_count integer not null default 0,
     recoverable_total numeric(14, 2) not null default 0,
+    -- What remains of the sent counter. Null while the current counter has not been sent.
+    ungranted_total numeric(14, 2),
+    approved_total numeric(14, 2) not null default 0,
+    collectible_total numeric(14, 2) not null default 0,
     has_unread_reply boolean not null default false,
+    has_due_followup boolean not null default false,
     opened_at timestamptz,
     sent_at timestamptz,
     next_reminder_at timestamptz,
     job_completed_at timestamptz,
+    next_collection_reminder_at timestamptz,
+    collected_at timestamptz,
     created_at timestamptz not null
 );
 create index on claims (user_id, created_at desc);
@@ -38,3 +45,4 @@ create table credit_spends (
     created_at timestamptz not null
 );
 create index on credit_spends (user_id);
+create index on claims (next_collection_reminder_at) where next_collection_reminder_at is not null;

@@ -3,6 +3,7 @@
 use std::net::SocketAddr;
 use std::path::PathBuf;
 
+use clap::builder::NonEmptyStringValueParser;
 use lettre::message::Mailbox;
 use url::Url;
 
@@ -22,7 +23,7 @@ pub struct Config {
     #[arg(long, env)]
     pub trust_proxy_headers: bool,
     /// The key of the sign-in code hashes.
-    #[arg(long, env, hide_env_values = true)]
+    #[arg(long, env, hide_env_values = true, value_parser = NonEmptyStringValueParser::new())]
     pub secret_key: String,
 
     /// Holds the files unless `S3_BUCKET` is set.
@@ -31,7 +32,8 @@ pub struct Config {
     /// Keys, region and endpoint come from the standard `AWS_*` variables.
     #[arg(long, env)]
     pub s3_bucket: Option<String>,
-    /// The `parse-document` executable: a path, or a name to find in `PATH`.
+    /// The `parse-document` executable: a path, or a name to find in `PATH`. `parse-mail` must be
+    /// beside it.
     #[arg(long, env, default_value = "parse-document")]
     pub parser_path: PathBuf,
 
@@ -41,12 +43,19 @@ pub struct Config {
     /// The domain of the claims' email addresses.
     #[arg(long, env)]
     pub inbound_mail_domain: String,
+    #[arg(long, env, default_value = "0.0.0.0:2525")]
+    pub inbound_smtp_address: SocketAddr,
+    /// A PEM certificate chain. Without one, the SMTP server does not offer STARTTLS.
+    #[arg(long, env, requires = "inbound_tls_key_path")]
+    pub inbound_tls_certificate_path: Option<PathBuf>,
+    #[arg(long, env, requires = "inbound_tls_certificate_path")]
+    pub inbound_tls_key_path: Option<PathBuf>,
 
     #[arg(long, env, default_value = "https://maps.googleapis.com/maps/api/staticmap")]
     pub static_maps_url: Url,
-    #[arg(long, env, hide_env_values = true)]
+    #[arg(long, env, hide_env_values = true, value_parser = NonEmptyStringValueParser::new())]
     pub static_maps_key: String,
     /// The URL signing secret, in base64url.
-    #[arg(long, env, hide_env_values = true)]
+    #[arg(long, env, hide_env_values = true, value_parser = NonEmptyStringValueParser::new())]
     pub static_maps_secret: String,
 }

@@ -14,8 +14,8 @@ use crate::state::AppState;
 use crate::telemetry::log_requests;
 use crate::{
     accounts, addresses, analysis, auth, claims, client_links, collections, comparisons,
-    counter_pdf, counters, credits, documents, files, health, photos, prices, reminders, revisions,
-    roof_profiles, timeline,
+    counter_pdf, counters, credits, documents, files, followups, health, photos, prices, reminders,
+    revisions, roof_profiles, timeline,
 };
 
 /// Lets a slow client finish an oversized upload and read the 413, instead of a broken pipe.
@@ -36,6 +36,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(credits::configure)
         .configure(documents::configure)
         .configure(files::configure)
+        .configure(followups::configure)
         .configure(health::configure)
         .configure(photos::configure)
         .configure(prices::configure)

@@ -3,32 +3,34 @@
 
 use std::time::Duration;
 
-use graphile_worker::{JobSpec, TaskHandler, WorkerContext, WorkerOptions, WorkerUtils};
+use graphile_worker::{
+    JobSpec, LocalQueueConfig, TaskHandler, WorkerContext, WorkerOptions, WorkerUtils,
+};
 use sqlx::{PgConnection, PgPool};
 use tokio_util::sync::CancellationToken;
 
 use crate::state::AppState;
 use crate::{
-    auth, client_links, comparisons, credits, documents, files, inbound_mail, reminders, revisions,
+    auth, cleanup, client_links, credits, documents, files, followups, inbound_mail, reminders,
+    revisions,
 };
 
 const SCHEMA: &str = "graphile_worker";
 const GENERAL_CONCURRENCY: usize = 8;
-/// A backlog drains at `concurrency` jobs per interval.
-const POLL_INTERVAL: Duration = Duration::from_millis(100);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
 /// The jobs of a worker without a heartbeat for this long are retried elsewhere.
-const HEARTBEAT_TIMEOUT: Duration = Duration::from_secs(30);
+const HEARTBEAT_TIMEOUT: Duration = Duration::from_secs(20);
 const RESTART_DELAY: Duration = Duration::from_secs(1);
 
 pub fn register_general_jobs(options: WorkerOptions) -> WorkerOptions {
     [
         auth::register_jobs,
+        cleanup::register_jobs,
         client_links::register_jobs,
-        comparisons::register_jobs,
         credits::register_jobs,
         documents::register_jobs,
         files::register_jobs,
+        followups::register_jobs,
         inbound_mail::register_jobs,
         reminders::register_jobs,
         revisions::register_jobs,
@@ -87,7 +89,8 @@ async fn supervise_worker(
     while !shutdown.is_cancelled() {
         let options = register_jobs(create_worker_options(state))
             .concurrency(concurrency)
-            .poll_interval(POLL_INTERVAL)
+            // Without a local queue, a backlog drains at only `concurrency` jobs per second.
+            .local_queue(LocalQueueConfig::default().with_size(concurrency))
             .heartbeat_interval(HEARTBEAT_INTERVAL)
             .sweep_interval(HEARTBEAT_INTERVAL)
             .sweep_threshold(HEARTBEAT_TIMEOUT)

@@ -13,6 +13,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::addresses::import_bundled_county;
 use crate::http::create_http_server;
+use crate::inbound_mail::SmtpServer;
 use crate::jobs::{create_queue_client, run_workers};
 use crate::state::AppState;
 
@@ -22,6 +23,7 @@ const DATABASE_TIMEOUT: Duration = Duration::from_secs(10);
 pub struct Application {
     state: AppState,
     http_server: Server,
+    smtp_server: SmtpServer,
 }
 
 impl Application {
@@ -35,7 +37,8 @@ impl Application {
         let listener = TcpListener::bind(http_address)
             .with_context(|| format!("cannot bind HTTP_ADDRESS={http_address}"))?;
         let http_server = create_http_server(state.clone(), listener, configure_extra_routes)?;
-        Ok(Self { state, http_server })
+        let smtp_server = SmtpServer::bind(state.clone()).await?;
+        Ok(Self { state, http_server, smtp_server })
     }
 
     /// Serves until SIGINT or SIGTERM, then finishes the running jobs and requests.
@@ -43,7 +46,7 @@ impl Application {
         let http_handle = self.http_server.handle();
         let http_task = tokio::spawn(self.http_server);
         let shutdown = listen_for_shutdown()?;
-        run_workers(&self.state, &shutdown).await;
+        tokio::join!(run_workers(&self.state, &shutdown), self.smtp_server.run(shutdown.clone()));
         // Actix stops last: the pooled connections that its threads opened end with them.
         http_handle.stop(true).await;
         Ok(http_task.await??)

@@ -7,6 +7,7 @@ use eavemark_server::config::Config;
 pub fn create_dev_config(
     database_url: String,
     http_address: SocketAddr,
+    smtp_port: u16,
     storage_directory: PathBuf,
 ) -> anyhow::Result<Config> {
     Ok(Config {
@@ -21,6 +22,9 @@ pub fn create_dev_config(
         parser_path: find_parser_path()?,
         mail_from: "Eavemark <hello@eavemark.example>".parse()?,
         inbound_mail_domain: "in.eavemark.example".to_owned(),
+        inbound_smtp_address: SocketAddr::new(http_address.ip(), smtp_port),
+        inbound_tls_certificate_path: None,
+        inbound_tls_key_path: None,
         static_maps_url: format!("http://{http_address}/dev/satellite").parse()?,
         static_maps_key: "development".to_owned(),
         static_maps_secret: "a2V5".to_owned(),

@@ -1,4 +1,5 @@
 use std::net::{IpAddr, SocketAddr};
+use std::sync::Arc;
 
 use anyhow::Context;
 use clap::Parser;
@@ -6,6 +7,7 @@ use eavemark_dev::config::create_dev_config;
 use eavemark_dev::demo::seed_demo_account;
 use eavemark_dev::fakes::Fakes;
 use eavemark_dev::routes;
+use eavemark_server::adapters::SmtpMailer;
 use eavemark_server::startup::{Application, connect_database};
 use eavemark_server::state::AppState;
 use eavemark_server::telemetry::initialize_logging;
@@ -23,9 +25,18 @@ struct Arguments {
     api_host: IpAddr,
     #[arg(long, env, default_value_t = 8080)]
     api_port: u16,
+    /// Receives mail for the claims' addresses.
+    #[arg(long, env, default_value_t = 2525)]
+    smtp_port: u16,
     /// Drop the database first.
     #[arg(long)]
     reset_database: bool,
+    /// Do not create the demo account.
+    #[arg(long)]
+    skip_demo: bool,
+    /// Send mail to this SMTP server instead of capturing it.
+    #[arg(long, env)]
+    dev_smtp_url: Option<String>,
 }
 
 #[tokio::main]
@@ -37,17 +48,28 @@ async fn main() -> anyhow::Result<()> {
     )?;
 
     let http_address = SocketAddr::new(arguments.api_host, arguments.api_port);
-    let config = create_dev_config(arguments.database_url, http_address, "data/files".into())?;
+    let config = create_dev_config(
+        arguments.database_url,
+        http_address,
+        arguments.smtp_port,
+        "data/files".into(),
+    )?;
     let fakes = Fakes::default();
     let pool = connect_database(&config.database_url, config.database_pool_size).await?;
-    let state = AppState::new(config, pool.clone(), fakes.to_adapters(&pool))?;
+    let mut adapters = fakes.to_adapters(&pool);
+    if let Some(smtp_url) = &arguments.dev_smtp_url {
+        adapters.mailer = Arc::new(SmtpMailer::new(smtp_url)?);
+    }
+    let state = AppState::new(config, pool, adapters)?;
     let route_fakes = fakes.clone();
     let application =
         Application::build(state.clone(), move |config| routes::configure(config, &route_fakes))
             .await?;
 
     let seed_and_announce = async {
-        seed_demo_account(&state, &fakes).await?;
+        if !arguments.skip_demo {
+            seed_demo_account(&state, &fakes).await?;
+        }
         println!("API ready at {}", state.config.public_url);
         Ok(())
     };

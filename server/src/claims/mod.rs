@@ -12,5 +12,5 @@ pub use extractors::{ClaimPath, OpenedClaim, OwnedClaim};
 pub use model::Claim;
 pub use queries::{find_claim, is_claim_opened, lock_claim};
 pub use routes::configure;
-pub use service::transition_claim;
+pub use service::{begin_claim_transaction, get_reminder_interval, transition_claim};
 pub use status::{ClaimEvent, ClaimStatus, Outcome};

@@ -1,5 +1,6 @@
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
+use supplement::sum_amounts;
 use time::OffsetDateTime;
 use time::serde::rfc3339;
 use utoipa::ToSchema;
@@ -36,7 +37,15 @@ pub struct Claim {
     pub previous_status: ClaimStatus,
     pub finding_count: i32,
     pub recoverable_total: Decimal,
+    /// What remains of the sent counter. Null while the current counter has not been sent.
+    #[schema(required)]
+    pub ungranted_total: Option<Decimal>,
+    pub approved_total: Decimal,
+    /// What is withheld until the job is complete.
+    pub collectible_total: Decimal,
     pub has_unread_reply: bool,
+    /// Set by a follow-up reminder, until the contractor acts or the insurer replies.
+    pub has_due_followup: bool,
     #[schema(required)]
     #[serde(with = "rfc3339::option")]
     pub opened_at: Option<OffsetDateTime>,
@@ -49,8 +58,48 @@ pub struct Claim {
     #[schema(required)]
     #[serde(with = "rfc3339::option")]
     pub job_completed_at: Option<OffsetDateTime>,
+    #[schema(required)]
+    #[serde(with = "rfc3339::option")]
+    pub next_collection_reminder_at: Option<OffsetDateTime>,
+    #[schema(required)]
+    #[serde(with = "rfc3339::option")]
+    pub collected_at: Option<OffsetDateTime>,
     #[serde(with = "rfc3339")]
     pub created_at: OffsetDateTime,
+}
+
+impl Claim {
+    /// Closing a claim does not undo its approval.
+    pub fn is_approved(&self) -> bool {
+        let is_closed = self.status == ClaimStatus::Closed;
+        ClaimStatus::Approved == if is_closed { self.previous_status } else { self.status }
+    }
+
+    fn get_outstanding_total(&self) -> Decimal {
+        match self.status {
+            ClaimStatus::Approved | ClaimStatus::Denied | ClaimStatus::Closed => Decimal::ZERO,
+            _ => self.ungranted_total.unwrap_or(self.recoverable_total),
+        }
+    }
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct ClaimList {
+    /// Those that need action first, then newest first.
+    claims: Vec<Claim>,
+    /// Still to recover, over the claims that are not approved, denied or closed.
+    outstanding_total: Decimal,
+    approved_total: Decimal,
+}
+
+impl ClaimList {
+    pub fn new(claims: Vec<Claim>) -> Self {
+        Self {
+            outstanding_total: sum_amounts(claims.iter().map(Claim::get_outstanding_total)),
+            approved_total: sum_amounts(claims.iter().map(|claim| claim.approved_total)),
+            claims,
+        }
+    }
 }
 
 #[derive(Serialize, ToSchema)]

@@ -55,7 +55,9 @@ pub async fn has_roof_profile(executor: impl PgExecutor<'_>, claim_id: Uuid) -> 
 }
 
 pub async fn list_claims(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<Vec<Claim>> {
-    query_as!(Claim, "select * from claims where user_id = $1 order by created_at desc", user_id)
+    query_as!(Claim, "select * from claims where user_id = $1
+         order by (has_unread_reply or has_due_followup or next_collection_reminder_at is not null) desc,
+                  created_at desc", user_id)
         .fetch_all(executor)
         .await
 }
@@ -85,7 +87,7 @@ pub async fn update_details(executor: impl PgExecutor<'_>, claim: &Claim) -> Res
 pub async fn update_status(executor: impl PgExecutor<'_>, claim: &Claim) -> Result<()> {
     query!(
         "update claims set status = $2, previous_status = $3, next_reminder_at = $4,
-                           opened_at = $5, sent_at = $6, has_unread_reply = $7
+                           opened_at = $5, sent_at = $6, has_unread_reply = $7, has_due_followup = $8
          where id = $1",
         claim.id,
         claim.status,
@@ -94,6 +96,7 @@ pub async fn update_status(executor: impl PgExecutor<'_>, claim: &Claim) -> Resu
         claim.opened_at,
         claim.sent_at,
         claim.has_unread_reply,
+        claim.has_due_followup,
     )
     .execute(executor)
     .await?;

@@ -1,10 +1,8 @@
 use actix_web::web::{Data, Json};
 use actix_web::{HttpResponse, delete, get, patch, post};
-use serde::Serialize;
-use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::model::{Claim, ClaimDetail, ClaimInput};
+use super::model::{Claim, ClaimDetail, ClaimInput, ClaimList};
 use super::{ClaimPath, OwnedClaim, queries, service};
 use crate::auth::AuthenticatedUser;
 use crate::error::ApiResult;
@@ -19,17 +17,12 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(delete_claim);
 }
 
-#[derive(Serialize, ToSchema)]
-struct ClaimList {
-    claims: Vec<Claim>,
-}
-
 /// Returns all of the user's claims, so that the app can filter and search them offline.
 #[utoipa::path(tag = "claims", responses((status = OK, body = ClaimList)))]
 #[get("/claims")]
 async fn list_claims(state: Data<AppState>, user: AuthenticatedUser) -> ApiResult<Json<ClaimList>> {
     let claims = queries::list_claims(&state.pool, user.id).await?;
-    Ok(Json(ClaimList { claims }))
+    Ok(Json(ClaimList::new(claims)))
 }
 
 #[utoipa::path(tag = "claims", responses((status = CREATED, body = Claim)))]

@@ -1,4 +1,4 @@
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool, PgTransaction};
 use time::{Duration, OffsetDateTime};
 use uuid::Uuid;
 
@@ -30,8 +30,7 @@ pub async fn create_claim(state: &AppState, user_id: Uuid, input: ClaimInput) ->
 }
 
 pub async fn update_claim(state: &AppState, claim_id: Uuid, input: ClaimInput) -> ApiResult<Claim> {
-    let mut transaction = state.pool.begin().await?;
-    let claim = queries::lock_claim(&mut transaction, claim_id).await?.ok_or(ApiError::NotFound)?;
+    let (mut transaction, claim) = begin_claim_transaction(&state.pool, claim_id).await?;
     let previous_address = claim.address.clone();
     let claim = apply_input(claim, input)?;
     if claim.address != previous_address
@@ -55,6 +54,24 @@ pub async fn delete_claim(state: &AppState, claim_id: Uuid) -> ApiResult<()> {
     Ok(transaction.commit().await?)
 }
 
+/// Returns a transaction that has locked the claim.
+pub async fn begin_claim_transaction(
+    pool: &PgPool,
+    claim_id: Uuid,
+) -> ApiResult<(PgTransaction<'static>, Claim)> {
+    let mut transaction = pool.begin().await?;
+    let claim = queries::lock_claim(&mut transaction, claim_id).await?.ok_or(ApiError::NotFound)?;
+    Ok((transaction, claim))
+}
+
+pub async fn get_reminder_interval(
+    connection: &mut PgConnection,
+    claim: &Claim,
+) -> sqlx::Result<Duration> {
+    let user = accounts::get_user(connection, claim.user_id).await?;
+    Ok(Duration::days(user.followup_days.into()))
+}
+
 /// Applies the status table to `claim`, which `transaction` has locked, and stores the result.
 pub async fn transition_claim(
     transaction: &mut PgConnection,
@@ -62,17 +79,18 @@ pub async fn transition_claim(
     event: ClaimEvent,
     now: OffsetDateTime,
 ) -> ApiResult<()> {
-    let user = accounts::get_user(&mut *transaction, claim.user_id).await?;
     let current_state = ClaimState {
         status: claim.status,
         previous_status: claim.previous_status,
         next_reminder_at: claim.next_reminder_at,
     };
-    let followup_at = now + Duration::days(user.followup_days.into());
+    let followup_at = now + get_reminder_interval(transaction, claim).await?;
     let next_state = apply_event(current_state, event, followup_at)
         .ok_or(ApiError::Conflict("invalid_status"))?;
     claim.status = next_state.status;
     claim.previous_status = next_state.previous_status;
+    // An event that restarts or stops the reminder also answers a due one.
+    claim.has_due_followup &= next_state.next_reminder_at == claim.next_reminder_at;
     claim.next_reminder_at = next_state.next_reminder_at;
     match event {
         ClaimEvent::Open => claim.opened_at = Some(now),

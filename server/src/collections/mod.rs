@@ -1,1 +1,9 @@
-pub fn configure(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+//! The amounts that the carrier withholds until the job is complete.
+
+mod amounts;
+mod queries;
+mod routes;
+mod service;
+
+pub use amounts::{Collection, build_collection};
+pub use routes::configure;

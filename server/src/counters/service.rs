@@ -112,9 +112,7 @@ struct LockedCounter {
 
 impl LockedCounter {
     async fn lock(pool: &PgPool, claim_id: Uuid) -> ApiResult<Self> {
-        let mut transaction = pool.begin().await?;
-        let claim =
-            claims::lock_claim(&mut transaction, claim_id).await?.ok_or(ApiError::NotFound)?;
+        let (mut transaction, claim) = claims::begin_claim_transaction(pool, claim_id).await?;
         let lines = queries::list_stored_lines(&mut *transaction, claim_id).await?;
         Ok(Self { transaction, claim, lines })
     }
@@ -136,7 +134,7 @@ impl LockedCounter {
     }
 }
 
-async fn update_claim_totals(
+pub async fn update_claim_totals(
     transaction: &mut PgConnection,
     claim: &mut Claim,
 ) -> ApiResult<Counter> {

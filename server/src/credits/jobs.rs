@@ -74,7 +74,7 @@ impl TaskHandler for FetchPlayPrice {
 }
 
 #[derive(Serialize, Deserialize)]
-pub struct PollPendingPurchases {}
+pub struct PollPendingPurchases;
 
 impl TaskHandler for PollPendingPurchases {
     const IDENTIFIER: &'static str = "poll_pending_purchases";
@@ -98,7 +98,7 @@ async fn poll_purchase(state: &AppState, purchase: PendingPurchase) {
 }
 
 #[derive(Serialize, Deserialize)]
-pub struct PollVoidedPurchases {}
+pub struct PollVoidedPurchases;
 
 impl TaskHandler for PollVoidedPurchases {
     const IDENTIFIER: &'static str = "poll_voided_purchases";

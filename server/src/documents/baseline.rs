@@ -4,11 +4,11 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{load_estimate, queries};
-use crate::analysis;
 use crate::claims::Claim;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 use crate::validation::{MAX_LINE_LENGTH, parse_text};
+use crate::{analysis, comparisons};
 
 /// Follows every change to a parsed document of `claim`, which `transaction` has locked. A claim
 /// without an estimate in use takes its earliest one.
@@ -24,7 +24,8 @@ pub async fn refresh_claim(
             set_baseline(transaction, claim, document_id).await?;
         }
     }
-    analysis::analyze_claim(state, transaction, claim).await
+    analysis::analyze_claim(state, transaction, claim).await?;
+    Ok(comparisons::refresh_recovery(transaction, claim).await?)
 }
 
 /// Also fills the claim's carrier name and claim number where they are empty.

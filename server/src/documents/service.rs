@@ -6,7 +6,7 @@ use super::intake::{delete_unused_files, receive_document};
 use super::loading::load_document;
 use super::model::{Document, DocumentSource};
 use super::queries::{self, DocumentRow};
-use crate::claims::{Claim, lock_claim};
+use crate::claims::{Claim, begin_claim_transaction, lock_claim};
 use crate::error::{ApiError, ApiResult};
 use crate::files::get_owned_file;
 use crate::state::AppState;
@@ -25,8 +25,7 @@ pub async fn create_document(
     claim_id: Uuid,
     file_ids: &[Uuid],
 ) -> ApiResult<Document> {
-    let mut transaction = state.pool.begin().await?;
-    let claim = lock_claim(&mut transaction, claim_id).await?.ok_or(ApiError::NotFound)?;
+    let (mut transaction, claim) = begin_claim_transaction(&state.pool, claim_id).await?;
     let mut files = Vec::new();
     for &file_id in file_ids {
         files.push(get_owned_file(&mut *transaction, claim.user_id, file_id).await?);
@@ -39,9 +38,8 @@ pub async fn create_document(
 }
 
 pub async fn select_estimate(state: &AppState, document: &DocumentRow) -> ApiResult<()> {
-    let mut transaction = state.pool.begin().await?;
-    let mut claim =
-        lock_claim(&mut transaction, document.claim_id).await?.ok_or(ApiError::NotFound)?;
+    let (mut transaction, mut claim) =
+        begin_claim_transaction(&state.pool, document.claim_id).await?;
     if let Some(baseline_id) = claim.baseline_document_id
         && baseline_id != document.id
         && queries::is_frozen(&mut *transaction, baseline_id).await?

@@ -3,10 +3,6 @@ use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult};
 
-const PDF_SIGNATURE: &[u8] = b"%PDF-";
-/// PDF readers accept other bytes before the signature, and some mail systems add them.
-const PDF_SIGNATURE_SEARCH_BYTES: usize = 1024;
-
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "file_type", rename_all = "snake_case")]
@@ -27,7 +23,7 @@ impl FileType {
             Ok(Self::Png)
         } else if infer::image::is_heif(content) {
             Err(ApiError::UnsupportedMediaType("file_is_heic"))
-        } else if has_pdf_signature(content) {
+        } else if mail::has_pdf_signature(content) {
             Ok(Self::Pdf)
         } else {
             Err(ApiError::UnsupportedMediaType("file_type_unsupported"))
@@ -41,11 +37,4 @@ impl FileType {
             Self::Png => "image/png",
         }
     }
-}
-
-fn has_pdf_signature(content: &[u8]) -> bool {
-    content
-        .windows(PDF_SIGNATURE.len())
-        .take(PDF_SIGNATURE_SEARCH_BYTES)
-        .any(|window| window == PDF_SIGNATURE)
 }

@@ -1,5 +1,5 @@
 use serde::Serialize;
-use sqlx::{PgExecutor, Result, query, query_as};
+use sqlx::{PgExecutor, Result, query, query_as, query_scalar};
 use time::OffsetDateTime;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -58,4 +58,21 @@ pub async fn find_file(
 pub async fn delete_files(executor: impl PgExecutor<'_>, file_ids: &[Uuid]) -> Result<()> {
     query!("delete from files where id = any($1)", file_ids).execute(executor).await?;
     Ok(())
+}
+
+/// Must name every column that references `files`. A test compares it with the schema.
+pub async fn list_unattached_file_ids(
+    executor: impl PgExecutor<'_>,
+    cutoff: OffsetDateTime,
+) -> Result<Vec<Uuid>> {
+    query_scalar!(
+        r#"select id as "id!" from files where created_at < $1
+           except select file_id from document_files
+           except select file_id from photos
+           except select pdf_file_id from counter_revisions
+           except select logo_file_id from users"#,
+        cutoff,
+    )
+    .fetch_all(executor)
+    .await
 }

@@ -6,6 +6,7 @@ use time::{Duration, OffsetDateTime};
 use super::jobs::MailRevision;
 use super::{Revision, RevisionState, queries};
 use crate::claims::{self, Claim, ClaimEvent, ClaimStatus};
+use crate::comparisons;
 use crate::error::{ApiError, ApiResult};
 use crate::jobs::enqueue_job;
 use crate::state::AppState;
@@ -54,6 +55,7 @@ pub async fn record_sent(
     if claim.status != ClaimStatus::Closed {
         claims::transition_claim(transaction, claim, ClaimEvent::Send, now).await?;
     }
+    comparisons::refresh_recovery(transaction, claim).await?;
     let details = EventDetails::Sent {
         revision_number: revision.number,
         recipient: revision.recipient.clone(),
@@ -91,5 +93,5 @@ pub async fn record_bounce(
         let event = ClaimEvent::Bounce { status, next_reminder_at: revision.previous_reminder_at };
         claims::transition_claim(transaction, claim, event, now).await?;
     }
-    Ok(())
+    Ok(comparisons::refresh_recovery(transaction, claim).await?)
 }

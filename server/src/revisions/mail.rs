@@ -6,6 +6,7 @@ use lettre::{Address, Message};
 use supplement::{Language, format_money};
 use uuid::Uuid;
 
+use crate::accounts::User;
 use crate::claims::Claim;
 use crate::config::Config;
 use crate::counter_pdf::CounterSnapshot;
@@ -31,21 +32,23 @@ pub fn create_claim_mail_builder(
         .to(recipient.into()))
 }
 
+pub fn format_signature(user: &User) -> String {
+    let lines = [user.company_name.as_deref(), user.company_phone.as_deref()];
+    lines.into_iter().flatten().collect::<Vec<_>>().join("\n")
+}
+
 /// Returns the subject and the body of the mail that carries the PDF.
 pub fn format_counter_mail(
     snapshot: &CounterSnapshot,
     language: Language,
 ) -> ApiResult<(String, String)> {
-    let user = &snapshot.user;
-    let signature_lines = [user.company_name.as_deref(), user.company_phone.as_deref()];
-    let signature = signature_lines.into_iter().flatten().collect::<Vec<_>>().join("\n");
     let arguments = [
         ("reference", snapshot.get_reference().into()),
         ("number", snapshot.get_revision_number().into()),
         ("address", snapshot.claim.address.as_str().into()),
         ("line_count", snapshot.lines.len().into()),
         ("total", format_money(snapshot.totals.recoverable_total).into()),
-        ("signature", signature.into()),
+        ("signature", format_signature(&snapshot.user).into()),
     ];
     Ok((
         translate_message(language, "supplement-mail.subject", &arguments)?,

@@ -11,7 +11,7 @@ mod service;
 
 pub use delivery::record_bounce;
 pub use jobs::register_jobs;
-pub use mail::{create_claim_mail_builder, generate_message_id};
-pub use model::{Revision, RevisionLine, RevisionState, SendFailure};
-pub use queries::{find_latest_sent, list_revision_lines, list_revisions};
+pub use mail::{create_claim_mail_builder, format_signature, generate_message_id};
+pub use model::{Revision, RevisionState, SendFailure};
+pub use queries::{find_latest_sent, list_revisions};
 pub use routes::configure;

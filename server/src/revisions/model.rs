@@ -1,6 +1,6 @@
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
-use supplement::{Language, Rule};
+use supplement::Language;
 use time::OffsetDateTime;
 use time::serde::rfc3339;
 use utoipa::ToSchema;
@@ -73,21 +73,6 @@ pub struct Revision {
     pub previous_status: Option<ClaimStatus>,
     #[serde(skip)]
     pub previous_reminder_at: Option<OffsetDateTime>,
-}
-
-pub struct RevisionLine {
-    pub id: Uuid,
-    pub counter_line_id: Uuid,
-    /// Absent, like `rule`, for a line that the contractor added.
-    pub finding_key: Option<String>,
-    pub rule: Option<Rule>,
-    pub description_en: String,
-    pub description_es: String,
-    pub quantity: Decimal,
-    pub unit: String,
-    pub unit_price: Decimal,
-    pub total: Decimal,
-    pub payable_on_completion: bool,
 }
 
 #[derive(Deserialize, ToSchema)]

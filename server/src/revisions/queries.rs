@@ -2,7 +2,7 @@ use sqlx::{PgConnection, PgExecutor, Result, query, query_as};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
-use super::{Revision, RevisionLine};
+use super::Revision;
 use crate::claims::Claim;
 use crate::counters::CounterLine;
 
@@ -86,22 +86,6 @@ pub async fn insert_revision_lines(
         .await?;
     }
     Ok(())
-}
-
-/// In the order of the PDF.
-pub async fn list_revision_lines(
-    executor: impl PgExecutor<'_>,
-    revision_id: Uuid,
-) -> Result<Vec<RevisionLine>> {
-    query_as!(
-        RevisionLine,
-        r#"select id, counter_line_id, finding_key, rule as "rule: _", description_en,
-                  description_es, quantity, unit, unit_price, total, payable_on_completion
-           from revision_lines where revision_id = $1 order by line_number"#,
-        revision_id
-    )
-    .fetch_all(executor)
-    .await
 }
 
 pub async fn find_revision(

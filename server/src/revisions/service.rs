@@ -11,7 +11,7 @@ use crate::counter_pdf::{self, CounterSnapshot};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 use crate::validation::{MAX_LINE_LENGTH, parse_text};
-use crate::{accounts, files};
+use crate::{accounts, comparisons, files};
 
 /// Stores the counter as a revision and queues its mail. Without a `recipient`, marks it as sent.
 pub async fn create_revision(
@@ -145,6 +145,9 @@ async fn lock_sendable_claim(transaction: &mut PgConnection, claim: &Claim) -> A
     let claim = claims::lock_claim(transaction, claim.id).await?.ok_or(ApiError::NotFound)?;
     if claim.status == ClaimStatus::Closed {
         return Err(ApiError::Conflict("closed_claim_not_sendable"));
+    }
+    if comparisons::has_granted_lines(transaction, &claim).await? {
+        return Err(ApiError::Conflict("counter_has_granted_lines"));
     }
     Ok(claim)
 }

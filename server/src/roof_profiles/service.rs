@@ -7,7 +7,7 @@ use super::queries;
 use super::validation::parse_answers;
 use crate::analysis::{self, ClaimDocuments};
 use crate::claims::{self, Claim};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::state::AppState;
 
 pub async fn get_saved_profile(
@@ -32,9 +32,8 @@ pub async fn update_profile(
     claim_id: Uuid,
     changes: RoofAnswers,
 ) -> ApiResult<SavedRoofProfile> {
-    let mut transaction = state.pool.begin().await?;
-    let mut claim =
-        claims::lock_claim(&mut transaction, claim_id).await?.ok_or(ApiError::NotFound)?;
+    let (mut transaction, mut claim) =
+        claims::begin_claim_transaction(&state.pool, claim_id).await?;
     let mut answers = queries::find_answers(&mut *transaction, claim_id).await?.unwrap_or_default();
     answers.0.extend(changes.0);
     let answers = parse_answers(&answers)?;

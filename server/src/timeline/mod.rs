@@ -2,8 +2,9 @@
 
 mod model;
 mod queries;
+mod routes;
+mod service;
 
 pub use model::{EventDetails, ReceivedMail};
 pub use queries::record_event;
-
-pub fn configure(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+pub use routes::configure;

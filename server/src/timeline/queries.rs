@@ -1,9 +1,9 @@
 use sqlx::types::Json;
-use sqlx::{PgConnection, Result, query};
+use sqlx::{PgConnection, PgExecutor, Result, query};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
-use super::EventDetails;
+use super::model::{EventDetails, TimelineEvent};
 
 pub async fn record_event(
     transaction: &mut PgConnection,
@@ -19,5 +19,27 @@ pub async fn record_event(
     )
     .execute(transaction)
     .await?;
+    Ok(())
+}
+
+/// Newest first.
+pub async fn list_events(
+    executor: impl PgExecutor<'_>,
+    claim_id: Uuid,
+) -> Result<Vec<TimelineEvent>> {
+    query!(
+        r#"select id, at, details as "details: Json<EventDetails>" from timeline_events
+           where claim_id = $1 order by sequence_number desc"#,
+        claim_id,
+    )
+    .map(|row| TimelineEvent { id: row.id, at: row.at, details: row.details.0 })
+    .fetch_all(executor)
+    .await
+}
+
+pub async fn clear_unread_reply(executor: impl PgExecutor<'_>, claim_id: Uuid) -> Result<()> {
+    query!("update claims set has_unread_reply = false where id = $1", claim_id)
+        .execute(executor)
+        .await?;
     Ok(())
 }

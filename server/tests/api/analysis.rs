@@ -1,8 +1,8 @@
+use eavemark_dev::claim_client::build_roof_answers;
 use eavemark_dev::samples::SampleEstimate;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::roof_profiles::build_roof_answers;
 use crate::test_app::TestApp;
 
 impl TestApp {

@@ -3,11 +3,13 @@
 // Test helpers unwrap too, and `allow-unwrap-in-tests` covers only `#[test]` functions.
 #![allow(clippy::unwrap_used)]
 
+mod access;
 mod accounts;
 mod addresses;
 mod analysis;
 mod auth;
 mod claims;
+mod cleanup;
 mod client_links;
 mod collections;
 mod comparisons;
@@ -17,6 +19,7 @@ mod credits;
 mod documents;
 mod errors;
 mod files;
+mod followups;
 mod inbound_mail;
 mod notifier;
 mod photos;
@@ -24,5 +27,6 @@ mod prices;
 mod reminders;
 mod revisions;
 mod roof_profiles;
+mod startup;
 mod test_app;
 mod timeline;

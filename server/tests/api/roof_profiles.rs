@@ -1,23 +1,11 @@
 use eavemark_dev::api_client::{ApiResponse, send_request};
+use eavemark_dev::claim_client::build_roof_answers;
 use eavemark_dev::samples::build_report_pdf;
 use reqwest::Method;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::test_app::TestApp;
-
-/// With the sample estimate, these answers trigger the five core checks and no other rule.
-pub fn build_roof_answers() -> Value {
-    json!({
-        "prior_covering": "architectural",
-        "pitch_rise": 8,
-        "stories": 2,
-        "squares": "28.4",
-        "drip_edge_lf": "246",
-        "valley_lf": "62",
-        "permit_required": true,
-    })
-}
 
 impl TestApp {
     pub async fn patch_roof_profile(&self, claim_id: &str, answers: Value) -> ApiResponse {

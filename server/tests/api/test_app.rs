@@ -41,6 +41,7 @@ impl TestApp {
         let config = create_dev_config(
             String::new(),
             listener.local_addr().unwrap(),
+            0,
             storage_directory.path().into(),
         )
         .unwrap();

@@ -3,7 +3,7 @@
 
 use std::collections::HashMap;
 
-use estimate::Estimate;
+use estimate::{Estimate, EstimateLine};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use strum::IntoEnumIterator;
@@ -23,6 +23,22 @@ pub struct SentLine {
     pub quantity: Decimal,
     pub unit: String,
     pub unit_price: Decimal,
+}
+
+impl SentLine {
+    pub fn is_same_item(&self, estimate_line: &EstimateLine) -> bool {
+        let item = classify_description(&estimate_line.description);
+        self.find_rule()
+            .zip(item)
+            .is_some_and(|((rule, _), item)| rule.get_definition().items.contains(&item))
+    }
+
+    fn find_rule(&self) -> Option<(Rule, Option<Work>)> {
+        match &self.key {
+            Some(key) => parse_finding_key(key),
+            None => classify_manual_line(&self.description),
+        }
+    }
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
@@ -74,10 +90,7 @@ struct Comparison<'a> {
 
 impl Comparison<'_> {
     fn match_line(&mut self, line: &SentLine) -> Option<Grant> {
-        let (rule, side) = match &line.key {
-            Some(key) => parse_finding_key(key)?,
-            None => classify_manual_line(&line.description)?,
-        };
+        let (rule, side) = line.find_rule()?;
         let is_felt_newly_bundled =
             self.revised.is_felt_bundled() && !self.baseline.is_felt_bundled();
         match (rule, side) {

@@ -17,7 +17,7 @@ pub enum PushEnvironment {
     Production,
 }
 
-#[derive(Clone)]
+#[derive(Clone, Deserialize, ToSchema)]
 pub struct PushDevice {
     pub token: String,
     pub environment: PushEnvironment,

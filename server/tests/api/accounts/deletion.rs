@@ -1,3 +1,4 @@
+use eavemark_dev::insurer_reply::build_revised_estimate;
 use serde_json::json;
 use sqlx::{AssertSqlSafe, PgPool};
 
@@ -16,6 +17,9 @@ async fn populate_account(app: &TestApp) {
     let claim_id = app.create_sendable_claim().await;
     app.attach_photo(&claim_id, "valley", create_transparent_png(40, 30)).await.expect_success();
     app.send_counter(&claim_id).await;
+    app.receive_reply(&claim_id, Some(build_revised_estimate())).await;
+    app.post_action(&claim_id, "next-supplement").await.expect_success();
+    app.register_push_device().await;
     let links_path = format!("/claims/{claim_id}/client-links");
     app.client.post(&links_path, json!({ "channel": "sms" })).await.expect_success();
     app.run_jobs().await;

@@ -88,7 +88,7 @@ async fn pending_purchase_is_neither_granted_nor_consumed(pool: PgPool) {
     store.set_field("purchaseState", STATE_PENDING);
     submit_token(&app).await.expect_success();
 
-    run_scheduled_job(&app, PollPendingPurchases {}).await;
+    run_scheduled_job(&app, PollPendingPurchases).await;
 
     assert_eq!((get_balance(&app).await, store.is_consumed()), (0.into(), false));
 }
@@ -99,12 +99,12 @@ async fn purchase_pending_for_days_is_polled_hourly(pool: PgPool) {
     store.set_field("purchaseState", STATE_PENDING);
     submit_token(&app).await;
     app.fakes.clock.advance_by(Duration::days(2));
-    run_scheduled_job(&app, PollPendingPurchases {}).await;
+    run_scheduled_job(&app, PollPendingPurchases).await;
     store.set_field("purchaseState", STATE_PURCHASED);
 
     for expected_balance in [0, 5] {
         app.fakes.clock.advance_by(Duration::minutes(30));
-        run_scheduled_job(&app, PollPendingPurchases {}).await;
+        run_scheduled_job(&app, PollPendingPurchases).await;
 
         assert_eq!(get_balance(&app).await, expected_balance);
     }
@@ -185,8 +185,8 @@ async fn voided_purchase_on_a_later_page_is_deducted_once(pool: PgPool) {
     submit_token(&app).await;
     *store.voided_tokens.lock().unwrap() = vec!["unknown", PURCHASE_TOKEN];
 
-    run_scheduled_job(&app, PollVoidedPurchases {}).await;
-    run_scheduled_job(&app, PollVoidedPurchases {}).await;
+    run_scheduled_job(&app, PollVoidedPurchases).await;
+    run_scheduled_job(&app, PollVoidedPurchases).await;
 
     assert_eq!(get_balance(&app).await, 7);
     assert_eq!(list_history_values(&app, "kind").await, ["refund", "purchase"]);
@@ -197,7 +197,7 @@ async fn voided_purchase_submitted_again_adds_nothing(pool: PgPool) {
     let (app, store) = GooglePlayMock::start(pool).await;
     submit_token(&app).await;
     store.voided_tokens.lock().unwrap().push(PURCHASE_TOKEN);
-    run_scheduled_job(&app, PollVoidedPurchases {}).await;
+    run_scheduled_job(&app, PollVoidedPurchases).await;
 
     submit_token(&app).await.expect_success();
 

@@ -16,7 +16,7 @@ async fn start_outage(app: &TestApp) {
 
 async fn end_outage_and_poll(app: &TestApp) {
     app.fakes.receipt_verifier.set_failure(None).await;
-    run_scheduled_job(app, PollPendingPurchases {}).await;
+    run_scheduled_job(app, PollPendingPurchases).await;
 }
 
 #[sqlx::test]
@@ -66,7 +66,7 @@ async fn poll_grants_a_pending_purchase_once_it_is_paid(pool: PgPool) {
     let app = TestApp::new(pool).await;
     submit_receipt(&app, build_fake_receipt(&app, "pending")).await;
 
-    run_scheduled_job(&app, PollPendingPurchases {}).await;
+    run_scheduled_job(&app, PollPendingPurchases).await;
 
     assert_eq!(get_balance(&app).await, 5);
 }

@@ -12,7 +12,7 @@ use uuid::Uuid;
 
 use crate::test_app::TestApp;
 
-const RECIPIENT: &str = "claims@loneprairie.example";
+pub const RECIPIENT: &str = "claims@loneprairie.example";
 
 impl TestApp {
     /// Returns an opened claim of an account that has its company details.

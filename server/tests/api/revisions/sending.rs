@@ -1,4 +1,3 @@
-use eavemark_server::revisions;
 use rust_decimal::{Decimal, dec};
 use serde_json::{Value, json};
 use sqlx::PgPool;
@@ -94,12 +93,12 @@ async fn revision_keeps_the_included_lines_as_they_were_sent(pool: PgPool) {
     let app = TestApp::new(pool.clone()).await;
     let claim_id = app.create_sendable_claim().await;
     app.edit_counter_line(&claim_id, "high_roof", json!({ "included": false })).await;
-    let revision_id = app.send_counter(&claim_id).await.parse().unwrap();
+    app.send_counter(&claim_id).await;
 
     app.edit_counter_line(&claim_id, "permit", json!({ "unit_price": "400" })).await;
 
-    let lines = revisions::list_revision_lines(&pool, revision_id).await.unwrap();
-    let totals: Vec<Decimal> = lines.iter().map(|line| line.total).collect();
+    let query = sqlx::query_scalar("select total from revision_lines order by line_number");
+    let totals: Vec<Decimal> = query.fetch_all(&pool).await.unwrap();
     assert_eq!(totals, [dec!(2186.80), dec!(861.00), dec!(250.00), dec!(156.20)]);
 }
 

@@ -1,0 +1,97 @@
+//! The demo account. Its data is created through the API, so that it obeys every rule.
+
+use eavemark_server::reminders::fire_due_reminders;
+use eavemark_server::state::AppState;
+use eavemark_server::{accounts, auth};
+use serde_json::{Value, json};
+use supplement::Language;
+use time::Duration;
+
+use crate::api_client::ApiClient;
+use crate::claim_client::{ClaimClient, wait_until};
+use crate::fakes::Fakes;
+use crate::insurer_reply::{build_revised_estimate, deliver_reply};
+use crate::samples::SampleEstimate;
+
+pub const DEMO_EMAIL: &str = "office@summitroofing.example";
+const DEMO_CREDIT_COUNT: i32 = 5;
+
+/// Status, age in days, address, pitch and drip edge length. `analyzing` lasts only for a transaction.
+const DEMO_CLAIMS: [(&str, i64, &str, u8, &str); 9] = [
+    ("closed", 40, "702 Tumbleweed Bend, Lubbock, TX 79424", 5, "188"),
+    ("approved", 30, "9306 W Quarry Ln, Aurora, CO 80016", 10, "312"),
+    ("denied", 20, "58 Meadowlark Spur, Enid, OK 73703", 6, "204"),
+    ("sent", 8, "2240 Bluestem Crossing, Wichita, KS 67226", 9, "275"),
+    ("partially_approved", 6, "615 Sandhill Loop, Denton, TX 76210", 8, "246"),
+    ("awaiting_response", 5, "3318 Prairie Fox Trl, Frisco, TX 75035", 7, "230"),
+    ("opened", 2, "1470 Caddo Ridge Rd, Rockwall, TX 75087", 11, "260"),
+    ("analyzed", 1, "117 Cedar Bluff Ct, Moore, OK 73160", 6, "322"),
+    ("draft", 0, "86 Windmill Draw, Ardmore, OK 73401", 0, "0"),
+];
+
+/// Does nothing if the account has been seeded before. The server must be running.
+pub async fn seed_demo_account(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
+    let mut connection = state.pool.acquire().await?;
+    let session = auth::create_session(
+        &mut connection,
+        &DEMO_EMAIL.parse()?,
+        Language::En,
+        state.clock.now(),
+    )
+    .await?;
+    if session.user.company_name.is_some() {
+        return Ok(());
+    }
+    let client = ApiClient::new(state.config.public_url.clone()).with_token(&session.token);
+    let company = json!({
+        "company_name": "Summit Roofing",
+        "company_phone": "(555) 010-0142",
+        "license_number": "04-1187",
+    });
+    client.patch("/account", company).await.expect_success();
+    accounts::add_credits(&state.pool, session.user.id, DEMO_CREDIT_COUNT).await?;
+
+    for (status, age_days, address, pitch_rise, drip_edge_lf) in DEMO_CLAIMS {
+        fakes.clock.advance_by(Duration::days(-age_days));
+        let estimate = SampleEstimate { address: address.to_owned(), ..SampleEstimate::default() };
+        let answers = json!({ "pitch_rise": pitch_rise, "drip_edge_lf": drip_edge_lf });
+        create_claim_in_status(state, &client, status, estimate, answers).await?;
+        fakes.clock.advance_by(Duration::days(age_days));
+    }
+    fire_due_reminders(state).await
+}
+
+async fn create_claim_in_status(
+    state: &AppState,
+    client: &ApiClient,
+    status: &str,
+    estimate: SampleEstimate,
+    answers: Value,
+) -> anyhow::Result<()> {
+    let claim = ClaimClient::create_claim(client, &estimate).await;
+    if status == "draft" {
+        return Ok(());
+    }
+    claim.analyze_estimate(estimate.to_pdf()).await;
+    client.patch(&claim.format_path("/roof-profile"), answers).await.expect_success();
+    if status == "analyzed" {
+        return Ok(());
+    }
+    claim.open_with_new_credit().await;
+    if status == "opened" {
+        return Ok(());
+    }
+    claim.request_send(&estimate.adjuster_email).await;
+    claim.wait_for_status("sent").await;
+    if matches!(status, "awaiting_response" | "partially_approved") {
+        let revised = SampleEstimate { address: estimate.address, ..build_revised_estimate() };
+        deliver_reply(state, claim.claim_id, Some(revised)).await?;
+        wait_until(|| async { claim.get("/comparison").await["proposed_status"].is_string() })
+            .await;
+    }
+    if !matches!(status, "sent" | "awaiting_response") {
+        claim.post("/timeline/read", Value::Null).await;
+        claim.post("/status", json!({ "status": status })).await;
+    }
+    Ok(())
+}
