@@ -26,6 +26,7 @@ module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
+  metadata: { smtpPort: SMTP_PORT },
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,

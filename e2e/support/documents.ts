@@ -2,7 +2,8 @@ import { expect, type APIRequestContext, type FileChooser, type Page } from '@pl
 
 import type { Document, DocumentList, StoredFile } from '../../src/shared/api/generated/client';
 
-type SampleName = 'estimate' | 'unreconciled-estimate' | 'measurement-report' | 'letter';
+type SampleName =
+  'estimate' | 'revised-estimate' | 'unreconciled-estimate' | 'measurement-report' | 'letter';
 
 /** Returns the sample in the form that file inputs and multipart requests accept. */
 export async function downloadSample(api: APIRequestContext, name: SampleName) {

@@ -20,11 +20,17 @@ export function buildClaim(overrides: Partial<ClaimDetail> = {}): ClaimDetail {
     status: 'draft',
     finding_count: 0,
     recoverable_total: '0',
+    ungranted_total: null,
+    approved_total: '0',
+    collectible_total: '0',
     has_unread_reply: false,
+    has_due_followup: false,
     opened_at: null,
     sent_at: null,
     next_reminder_at: null,
     job_completed_at: null,
+    next_collection_reminder_at: null,
+    collected_at: null,
     created_at: '2027-01-04T15:00:00Z',
     ...overrides,
   };
@@ -42,6 +48,10 @@ export function buildOpenedClaim(overrides: Partial<ClaimDetail> = {}): ClaimDet
 
 /** Stubs the list and each claim's detail. */
 export function stubClaims(claims: ClaimDetail[]) {
-  stubResponse<ClaimList>('GET', '/claims', { claims });
+  stubResponse<ClaimList>('GET', '/claims', {
+    claims,
+    outstanding_total: '0',
+    approved_total: '0',
+  });
   claims.forEach(claim => stubResponse('GET', `/claims/${claim.id}`, claim));
 }

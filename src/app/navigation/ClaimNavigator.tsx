@@ -31,7 +31,6 @@ function ClaimTabs() {
   const isOpened = claim.opened_at !== null;
   return (
     <Tab.Navigator
-      key={claim.id}
       initialRouteName={getInitialTab(claim)}
       backBehavior="none"
       tabBar={renderTabBar}

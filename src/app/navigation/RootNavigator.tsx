@@ -27,7 +27,11 @@ export function RootNavigator() {
             <Stack.Screen name="Home" component={HomeNavigator} />
             <Stack.Screen name="NewClaim" component={NewClaimScreen} />
             <Stack.Screen name="ConfirmProperty" component={ConfirmPropertyScreen} />
-            <Stack.Screen name="ClaimDetail" component={ClaimNavigator} />
+            <Stack.Screen
+              name="ClaimDetail"
+              component={ClaimNavigator}
+              getId={({ params }) => params.claimId}
+            />
             <Stack.Screen name="EstimateReview" component={EstimateReviewScreen} />
             <Stack.Screen name="FileViewer" component={FileViewerScreen} />
             <Stack.Screen name="CounterPreview" component={CounterPreviewScreen} />

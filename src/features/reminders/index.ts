@@ -1,4 +1,2 @@
-export function useReminderNotifications() {}
-export function useRequestNotificationPermission() {
-  return async () => {};
-}
+export { useRequestNotificationPermission } from './hooks/notificationPermission';
+export { useReminderNotifications } from './hooks/useReminderNotifications';

@@ -33,14 +33,15 @@ export function useSession(): SessionContextValue {
 type SessionProviderProps = PropsWithChildren<{ initialSession: StoredSession | null }>;
 
 export function SessionProvider({ initialSession, children }: SessionProviderProps) {
-  const { apiUrl, keychain, fileSystem, openStorage } = useServices();
+  const { apiUrl, keychain, fileSystem, notifications, openStorage } = useServices();
   const [session, setSession] = useState(initialSession);
 
-  // A 401 discards only the token, so that queued edits sync after the next sign-in.
+  // A 401 keeps the user's storage, so that queued edits sync after the next sign-in.
   const discardToken = useCallback(async () => {
     setSession(null);
     await keychain.clearSession();
-  }, [keychain]);
+    await notifications.replaceScheduled([]);
+  }, [keychain, notifications]);
 
   // A layout effect runs before the effects in which children start their requests.
   useLayoutEffect(

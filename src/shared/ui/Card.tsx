@@ -22,3 +22,20 @@ export function CardList({ children }: PropsWithChildren) {
     </View>
   );
 }
+
+type CardListItemProps = PropsWithChildren<{ index: number; itemCount: number }>;
+
+/** One row of a virtualized list that looks like a `CardList`. */
+export function CardListItem({ index, itemCount, children }: CardListItemProps) {
+  return (
+    <View
+      className={clsx(
+        'border-x border-border bg-card px-4',
+        index === 0 && 'rounded-t-card border-t',
+        index === itemCount - 1 && 'rounded-b-card border-b',
+      )}
+    >
+      <View className={clsx('border-border', index > 0 && 'border-t')}>{children}</View>
+    </View>
+  );
+}

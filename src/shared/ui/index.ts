@@ -3,6 +3,7 @@ export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ChipGroup';
 export * from './ConfirmSheet';
 export * from './EmptyState';
 export * from './Icon';

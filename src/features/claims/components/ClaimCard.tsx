@@ -8,10 +8,17 @@ import type { Claim } from '../../../shared/api';
 import { formatMoney, joinDetails, splitAddress } from '../../../shared/format';
 import { CARD_CLASS, Text } from '../../../shared/ui';
 
+const APPROVAL_STATUSES = ['approved', 'partially_approved', 'closed'];
+
 export function ClaimCard({ claim, onPress }: { claim: Claim; onPress(): void }) {
   const { t } = useTranslation('claims');
   const { street, locality } = splitAddress(claim.address);
   const cityAndState = locality.replace(/ [\d-]+$/, '');
+  const hasApprovedAmount =
+    APPROVAL_STATUSES.includes(claim.status) && Number(claim.approved_total) > 0;
+  const amount = hasApprovedAmount
+    ? claim.approved_total
+    : (claim.ungranted_total ?? claim.recoverable_total);
   return (
     <Pressable
       role="button"
@@ -32,9 +39,9 @@ export function ClaimCard({ claim, onPress }: { claim: Claim; onPress(): void })
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         {claim.status !== 'draft' && (
           <View>
-            <Text variant="heading">{formatMoney(claim.recoverable_total)}</Text>
+            <Text variant="heading">{formatMoney(amount)}</Text>
             <Text variant="secondary" color="muted-foreground">
-              {t('recoverable')}
+              {t(hasApprovedAmount ? 'status.approved' : 'recoverable')}
             </Text>
           </View>
         )}

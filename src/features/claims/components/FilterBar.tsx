@@ -23,6 +23,9 @@ export function FilterBar({
   onChangeSearchText,
 }: FilterBarProps) {
   const { t } = useTranslation('claims');
+  const getFilterName = (filter: ClaimFilter) =>
+    filter === 'all' || filter === 'needsAction' ? t(`filters.${filter}`) : t(`status.${filter}`);
+
   if (searchText !== null) {
     return (
       <View className="flex-row items-center gap-2 px-5">
@@ -57,7 +60,7 @@ export function FilterBar({
       {options.map(({ filter, claimCount }) => (
         <Chip
           key={filter}
-          label={`${filter === 'all' ? t('allClaims') : t(`status.${filter}`)} ${claimCount}`}
+          label={`${getFilterName(filter)} ${claimCount}`}
           isSelected={filter === selectedFilter}
           onPress={() => onSelectFilter(filter)}
         />

@@ -1,6 +1,6 @@
 import { ClaimStatus, type Claim } from '../../../shared/api';
 
-export type ClaimFilter = 'all' | ClaimStatus;
+export type ClaimFilter = 'all' | 'needsAction' | ClaimStatus;
 
 export interface FilterOption {
   filter: ClaimFilter;
@@ -9,7 +9,7 @@ export interface FilterOption {
 
 /** Offers only the filters that match a claim, and the selected one. */
 export function listFilterOptions(claims: Claim[], selectedFilter: ClaimFilter): FilterOption[] {
-  const filters: ClaimFilter[] = ['all', ...Object.values(ClaimStatus)];
+  const filters: ClaimFilter[] = ['all', 'needsAction', ...Object.values(ClaimStatus)];
   return filters
     .map(filter => ({
       filter,
@@ -19,6 +19,11 @@ export function listFilterOptions(claims: Claim[], selectedFilter: ClaimFilter):
 }
 
 export function matchesFilter(claim: Claim, filter: ClaimFilter): boolean {
+  if (filter === 'needsAction') {
+    return (
+      claim.has_unread_reply || claim.has_due_followup || claim.next_collection_reminder_at !== null
+    );
+  }
   return filter === 'all' || claim.status === filter;
 }
 

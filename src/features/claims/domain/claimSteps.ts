@@ -20,6 +20,9 @@ export function isStepComplete(claim: ClaimDetail, tab: ClaimTabName): boolean {
 
 /** The tab that needs attention. */
 export function getInitialTab(claim: ClaimDetail): ClaimTabName {
+  if (claim.has_unread_reply) {
+    return 'Timeline';
+  }
   if (claim.opened_at !== null) {
     return claim.status === 'opened' ? 'Counter' : 'Timeline';
   }

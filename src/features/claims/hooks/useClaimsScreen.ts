@@ -1,10 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { listClaims } from '../../../shared/api';
+import { useClaimsQuery } from './useClaimsQuery';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useAppNavigation } from '../../../shared/navigation';
-import { queryKeys } from '../../../shared/query';
 import { useAccountQuery } from '../../../shared/session';
 import {
   listFilterOptions,
@@ -16,7 +14,7 @@ import {
 export function useClaimsScreen() {
   const navigation = useAppNavigation();
   const accountQuery = useAccountQuery();
-  const claimsQuery = useQuery({ queryKey: queryKeys.claims, queryFn: () => listClaims() });
+  const claimsQuery = useClaimsQuery();
   const refreshProps = usePullToRefresh(() =>
     Promise.all([claimsQuery.refetch(), accountQuery.refetch()]),
   );

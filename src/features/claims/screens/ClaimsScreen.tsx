@@ -1,9 +1,18 @@
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
-import { Button, EmptyState, QueryView, Screen, Text, TitleHeader } from '../../../shared/ui';
+import { formatMoney } from '../../../shared/format';
+import {
+  AmountPanel,
+  Button,
+  EmptyState,
+  QueryView,
+  Screen,
+  Text,
+  TitleHeader,
+} from '../../../shared/ui';
 import { ClaimCard } from '../components/ClaimCard';
 import { CreditBadge } from '../components/CreditBadge';
 import { FilterBar } from '../components/FilterBar';
@@ -23,7 +32,7 @@ export function ClaimsScreen() {
         }
       />
       <QueryView query={model.claimsQuery}>
-        {({ claims }) =>
+        {({ claims, outstanding_total, approved_total }) =>
           claims.length === 0 ? (
             <EmptyState icon={House} title={t('empty.title')} message={t('empty.message')}>
               <Button label={t('newClaim')} icon={Plus} onPress={model.startNewClaim} />
@@ -35,7 +44,18 @@ export function ClaimsScreen() {
                 renderItem={({ item }) => (
                   <ClaimCard claim={item} onPress={() => model.showClaim(item.id)} />
                 )}
-                ListHeaderComponent={<FilterBar {...model.filterBarProps} />}
+                ListHeaderComponent={
+                  <>
+                    <View className="px-5 pb-3">
+                      <AmountPanel
+                        label={t('outstanding')}
+                        amount={formatMoney(outstanding_total)}
+                        caption={t('approvedTotal', { total: formatMoney(approved_total) })}
+                      />
+                    </View>
+                    <FilterBar {...model.filterBarProps} />
+                  </>
+                }
                 ListEmptyComponent={
                   <Text color="muted-foreground" className="p-8 text-center">
                     {t('noMatches')}

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { Language, Unit } from '../../../shared/api';
 import { FormTextField, NUMBER_INPUT_PROPS } from '../../../shared/forms';
 import { LANGUAGE_NAMES } from '../../../shared/i18n';
-import { CardList, ListRow, Notice, Toggle } from '../../../shared/ui';
-import { ChipGroup } from '../../../shared/ui/ChipGroup';
+import { CardList, ChipGroup, ListRow, Notice, Toggle } from '../../../shared/ui';
 import type { LineEditor } from '../hooks/useLineEditor';
 
 export function LineFields({ editor }: { editor: LineEditor }) {

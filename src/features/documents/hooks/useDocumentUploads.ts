@@ -2,7 +2,7 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { createDocument, uploadLocalFile } from '../../../shared/api';
-import { invalidateClaim } from '../../../shared/query';
+import { invalidateClaim, queryKeys } from '../../../shared/query';
 import { useServices, type LocalFile } from '../../../shared/services';
 import { showToast } from '../../../shared/ui';
 
@@ -24,7 +24,7 @@ export function useDocumentUploads(claimId: string) {
   const { t } = useTranslation('documents');
   const { fileSystem } = useServices();
   const queryClient = useQueryClient();
-  const queryKey = ['documentUploads', claimId, 'transient'];
+  const queryKey = queryKeys.documentUploads(claimId);
   const { data: uploads = [] } = useQuery<DocumentUpload[]>({ queryKey, queryFn: skipToken });
 
   function setUploads(update: (current: DocumentUpload[]) => DocumentUpload[]) {

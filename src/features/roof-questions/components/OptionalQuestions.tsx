@@ -7,8 +7,7 @@ import { StepperQuestion, TypedQuestion } from './NumberQuestions';
 import { Question } from './Question';
 import { QuestionGroup } from './QuestionGroup';
 import { Trade } from '../../../shared/api';
-import { Text } from '../../../shared/ui';
-import { ChipGroup } from '../../../shared/ui/ChipGroup';
+import { ChipGroup, Text } from '../../../shared/ui';
 import { isAnswered } from '../domain/answers';
 import {
   EXTRA_FIELDS,

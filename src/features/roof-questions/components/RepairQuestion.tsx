@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Question } from './Question';
 import { ReplacementReason } from '../../../shared/api';
 import { formatQuantity } from '../../../shared/format';
-import { Notice } from '../../../shared/ui';
-import { ChipGroup } from '../../../shared/ui/ChipGroup';
+import { ChipGroup, Notice } from '../../../shared/ui';
 import { useRoofFormContext } from '../hooks/useRoofForm';
 
 const OPTIONS = [null, ...Object.values(ReplacementReason)];

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Question } from './Question';
 import type { RoofOption } from '../../../shared/api';
 import { formatQuantity, joinDetails } from '../../../shared/format';
-import { CardList } from '../../../shared/ui';
-import { ChipGroup } from '../../../shared/ui/ChipGroup';
+import { CardList, ChipGroup } from '../../../shared/ui';
 import { hasSameAnswer } from '../domain/answers';
 import { useRoofFormContext } from '../hooks/useRoofForm';
 

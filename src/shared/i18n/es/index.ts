@@ -8,6 +8,7 @@ import findings from './findings.json';
 import newClaim from './newClaim.json';
 import photos from './photos.json';
 import prices from './prices.json';
+import reminders from './reminders.json';
 import roofQuestions from './roofQuestions.json';
 import send from './send.json';
 import settings from './settings.json';
@@ -24,6 +25,7 @@ export const es = {
   newClaim,
   photos,
   prices,
+  reminders,
   roofQuestions,
   send,
   settings,

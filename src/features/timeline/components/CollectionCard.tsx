@@ -1,0 +1,79 @@
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  markCollected,
+  type Claim,
+  type Collection,
+  type CollectionItem,
+} from '../../../shared/api';
+import { formatDate, formatMoney } from '../../../shared/format';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { getCurrentLanguage } from '../../../shared/i18n';
+import { useClaimMutation } from '../../../shared/query';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  ListRow,
+  Notice,
+  SectionLabel,
+  Text,
+} from '../../../shared/ui';
+
+export function CollectionCard({ claim, collection }: { claim: Claim; collection: Collection }) {
+  const { t } = useTranslation('timeline');
+  const confirmation = useDisclosure();
+  const marking = useClaimMutation(claim.id, () => markCollected(claim.id));
+  const total = formatMoney(collection.total);
+  if (collection.items.length === 0) {
+    return <Notice tone="success" icon={Check} title={t('collection.nothingWithheld')} />;
+  }
+  if (claim.collected_at) {
+    return (
+      <Notice
+        tone="success"
+        icon={Check}
+        title={t('collection.collected', { total, date: formatDate(claim.collected_at) })}
+      />
+    );
+  }
+  return (
+    <Card>
+      <View>
+        <SectionLabel label={t('collection.title')} />
+        <Text variant="screenTitle">{total}</Text>
+        <Text variant="secondary" color="muted-foreground">
+          {t('collection.hint')}
+        </Text>
+      </View>
+      <View>
+        {collection.items.map((item, index) => (
+          <ListRow
+            key={index}
+            title={getItemName(item, t)}
+            subtitle={t(`collection.kinds.${item.kind}`)}
+            trailing={<Text variant="bodyStrong">{formatMoney(item.amount)}</Text>}
+          />
+        ))}
+      </View>
+      <Button label={t('collection.mark')} icon={Check} onPress={confirmation.open} />
+      {confirmation.isOpen && (
+        <ConfirmSheet
+          title={t('collection.confirmTitle', { total })}
+          message={t('collection.confirmMessage')}
+          confirmLabel={t('collection.confirm')}
+          isPending={marking.isPending}
+          onConfirm={marking.mutate}
+          onClose={confirmation.close}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function getItemName(item: CollectionItem, t: TFunction<'timeline'>): string {
+  return item.description?.[getCurrentLanguage()] ?? t('collection.depreciation');
+}

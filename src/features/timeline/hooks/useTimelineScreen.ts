@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import {
+  getCollection,
+  getComparison,
+  listTimelineEvents,
+  markRepliesRead,
+  type ReceivedMail,
+  type TimelineEvent,
+} from '../../../shared/api';
+import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
+import { useAppNavigation } from '../../../shared/navigation';
+import { invalidateClaim, queryKeys, useClaimMutation } from '../../../shared/query';
+import { useCurrentClaim } from '../../claims';
+import { useDocumentsQuery } from '../../documents';
+
+export function useTimelineScreen() {
+  const claim = useCurrentClaim();
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const isOpened = claim.opened_at !== null;
+  const [selectedMail, setSelectedMail] = useState<ReceivedMail | null>(null);
+
+  const eventsQuery = useQuery({
+    queryKey: queryKeys.timeline(claim.id),
+    queryFn: () => listTimelineEvents(claim.id),
+  });
+  const comparisonQuery = useQuery({
+    queryKey: queryKeys.comparison(claim.id),
+    queryFn: () => getComparison(claim.id),
+    enabled: isOpened,
+  });
+  const collectionQuery = useQuery({
+    queryKey: queryKeys.collection(claim.id),
+    queryFn: () => getCollection(claim.id),
+    enabled: isOpened,
+  });
+  // It polls while a revised estimate is being read, and then refreshes the comparison.
+  const documentsQuery = useDocumentsQuery(claim.id);
+
+  // A failure only leaves the "New reply" badge, so it is not reported.
+  const { mutate: markRead } = useClaimMutation(claim.id, () => markRepliesRead(claim.id), {
+    hasInlineError: true,
+  });
+  const isUnreadReplyVisible = useIsFocused() && claim.has_unread_reply && eventsQuery.isSuccess;
+  useEffect(() => {
+    if (isUnreadReplyVisible) {
+      markRead();
+    }
+  }, [isUnreadReplyVisible, markRead]);
+
+  const showFiles = (title: string, fileIds: string[]) => {
+    setSelectedMail(null);
+    navigation.navigate('FileViewer', { title, fileIds });
+  };
+
+  return {
+    claim,
+    isOpened,
+    eventsQuery,
+    comparison: comparisonQuery.data,
+    collection: collectionQuery.data,
+    documents: documentsQuery.data?.documents ?? [],
+    refreshProps: usePullToRefresh(() => invalidateClaim(queryClient, claim.id)),
+    selectedMail,
+    closeMail: () => setSelectedMail(null),
+    showFiles,
+    showEvent(event: TimelineEvent, title: string) {
+      if (event.type === 'sent') {
+        showFiles(title, [event.pdf_file_id]);
+      } else if ('sender' in event) {
+        setSelectedMail(event);
+      }
+    },
+  };
+}

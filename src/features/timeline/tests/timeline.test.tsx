@@ -1,0 +1,128 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildOpenedClaim } from '../../../../test/builders/claim';
+import { listRequestBodies, stubResponse } from '../../../../test/mockApi';
+import { pressButton, renderClaimTab, typeInto } from '../../../../test/renderApp';
+import type { Collection, Comparison, FollowupDraft, TimelineEvent } from '../../../shared/api';
+
+const CLAIM = buildOpenedClaim({ status: 'awaiting_response', sent_at: '2027-01-05T16:00:00Z' });
+const PATH = `/claims/${CLAIM.id}`;
+
+const REPLY: TimelineEvent = {
+  id: 'event-1',
+  at: '2027-01-08T16:00:00Z',
+  type: 'insurer_reply',
+  sender: 'adjuster@loneprairie.example',
+  subject: 'Re: 43-K812',
+  text: 'Revised estimate attached. Please send a photo that shows both stories.',
+  document_ids: [],
+  has_unreadable_attachment: false,
+};
+
+const COMPARISON: Comparison = {
+  revision_number: 1,
+  sent_total: '156.20',
+  granted_total: '72.50',
+  revised_document_id: 'document-2',
+  needs_line_confirmation: false,
+  proposed_status: 'partially_approved',
+  is_superseded: false,
+  lines: [
+    {
+      id: 'line-1',
+      description: { en: 'Valley metal', es: 'Metal para valle' },
+      quantity: '22.00',
+      unit: 'LF',
+      unit_price: '7.10',
+      total: '156.20',
+      payable_on_completion: false,
+      grant: { outcome: 'partially_approved', quantity: '10.00', amount: '72.50' },
+    },
+  ],
+};
+
+beforeEach(() => {
+  stubResponse('GET', `${PATH}/timeline`, [REPLY]);
+  stubResponse('GET', `${PATH}/comparison`, COMPARISON);
+});
+
+test('a reply opens with its whole text', async () => {
+  await renderClaimTab(CLAIM, 'Timeline');
+
+  await pressButton(/Insurer replied/);
+
+  expect(screen.getByText(/shows both stories\.$/)).toBeOnTheScreen();
+});
+
+test('viewing the timeline marks a new reply as read', async () => {
+  await renderClaimTab({ ...CLAIM, has_unread_reply: true }, 'Timeline');
+
+  await waitFor(() => expect(listRequestBodies('POST', `${PATH}/timeline/read`)).toHaveLength(1));
+});
+
+test('a partly approved line shows the granted and the sent quantity', async () => {
+  await renderClaimTab(CLAIM, 'Timeline');
+
+  expect(await screen.findByText('10 of 22 LF')).toBeOnTheScreen();
+});
+
+test('one tap accepts the proposed status', async () => {
+  stubResponse('POST', `${PATH}/status`, undefined);
+  await renderClaimTab(CLAIM, 'Timeline');
+
+  await pressButton('Mark as partially approved');
+
+  await waitFor(() =>
+    expect(listRequestBodies('POST', `${PATH}/status`)).toEqual([{ status: 'partially_approved' }]),
+  );
+});
+
+test('a corrected quantity is saved', async () => {
+  const path = `${PATH}/comparison/lines/line-1`;
+  stubResponse('PUT', path, undefined);
+  await renderClaimTab(CLAIM, 'Timeline');
+  await pressButton(/Valley metal/);
+
+  await typeInto('Approved quantity', '15,5');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(listRequestBodies('PUT', path)).toEqual([{ quantity: '15.5', amount: null }]),
+  );
+});
+
+test('a quantity above the sent one is refused beside its field', async () => {
+  await renderClaimTab(CLAIM, 'Timeline');
+  await pressButton(/Valley metal/);
+
+  await typeInto('Approved quantity', '23');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter 22 or less.')).toBeOnTheScreen();
+});
+
+test('a follow-up is shown for review before it is sent', async () => {
+  stubResponse<FollowupDraft>('GET', `${PATH}/followup`, {
+    recipient: 'adjuster@loneprairie.example',
+    subject: 'Re: 43-K812',
+    text: 'We are checking in.',
+    in_reply_to: '<1@example>',
+  });
+  await renderClaimTab({ ...CLAIM, has_due_followup: true }, 'Timeline');
+
+  await pressButton('Prepare a follow-up');
+
+  expect(await screen.findByText('We are checking in.')).toBeOnTheScreen();
+  expect(listRequestBodies('POST', `${PATH}/followup`)).toEqual([]);
+});
+
+test('a completed job lists what there is to collect', async () => {
+  stubResponse<Collection>('GET', `${PATH}/collection`, {
+    total: '3100.00',
+    items: [{ kind: 'recoverable_depreciation', description: null, amount: '3100.00' }],
+  });
+
+  await renderClaimTab({ ...CLAIM, job_completed_at: '2027-01-09T16:00:00Z' }, 'Timeline');
+
+  expect(await screen.findByText('Recoverable depreciation')).toBeOnTheScreen();
+});
