@@ -25,4 +25,7 @@ pub struct Word {
     pub baseline: f32,
     pub font_size: f32,
     pub is_struck_through: bool,
+    /// Whether a second OCR reading has the same text in the same position.
+    #[serde(default)]
+    pub is_corroborated: bool,
 }

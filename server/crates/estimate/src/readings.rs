@@ -34,8 +34,10 @@ pub fn find_doubtful_pages(pages: &[Page]) -> BTreeSet<usize> {
 /// pass with it. Both readings must have the same coordinates.
 pub fn merge_reading(pages: &mut [Page], page_index: usize, reading: &Page) {
     let mut merged: Vec<Cow<Page>> = pages.iter().map(repair_page).collect();
+    let reading = repair_page(reading);
+    mark_corroborated_words(merged[page_index].to_mut(), &reading);
     let mut best_count = count_passed_checks(&merged);
-    for row in group_rows(&repair_page(reading), 0, ..).rows {
+    for row in group_rows(&reading, 0, ..).rows {
         // Single numbers come first, because each reading can have a different cell wrong.
         let numbers = row.words.iter().filter(|word| has_digit(&word.text)).map(slice::from_ref);
         for words in numbers.chain([row.words.as_slice()]) {
@@ -65,13 +67,25 @@ fn locate_errors(estimate: &Estimate) -> Vec<u32> {
     section_pages.chain(lines.clone().map(|line| line.page_number)).collect()
 }
 
-/// Puts `words`, which are on one row, in place of those that they cover. Returns `None` if that
-/// changes no text.
+fn mark_corroborated_words(page: &mut Page, reading: &Page) {
+    for word in &mut page.words {
+        let is_same =
+            |other: &Word| other.text == word.text && is_covered_by(word, slice::from_ref(other));
+        word.is_corroborated |= reading.words.iter().any(is_same);
+    }
+}
+
+/// `words` are on one row, from left to right.
+fn is_covered_by(word: &Word, words: &[Word]) -> bool {
+    words.first().zip(words.last()).is_some_and(|(first, last)| {
+        is_same_row(first, word)
+            && (first.left..=last.right).contains(&word.left.midpoint(word.right))
+    })
+}
+
+/// Puts `words` in place of those that they cover. Returns `None` if that changes no text.
 fn replace_words(page: &Page, words: &[Word]) -> Option<Page> {
-    let span = words.first()?.left..=words.last()?.right;
-    let is_covered = |word: &&Word| {
-        is_same_row(&words[0], word) && span.contains(&word.left.midpoint(word.right))
-    };
+    let is_covered = |word: &&Word| is_covered_by(word, words);
     let covered_texts = page.words.iter().filter(is_covered).map(|word| &word.text);
     if covered_texts.eq(words.iter().map(|word| &word.text)) {
         return None;

@@ -5,6 +5,7 @@ use hayro::hayro_interpret::hayro_cmap::BfString;
 use hayro::hayro_interpret::{
     BlendMode, ClipPath, Device, GlyphDrawMode, Image, Paint, PathDrawMode, SoftMask,
 };
+use hayro::hayro_syntax::object::dict::keys::{MASK, SMASK};
 use hayro::vello_cpu::kurbo::{Affine, BezPath, PathSeg, Point, Rect, Shape, Size, Vec2};
 
 const UNITS_PER_EM: f64 = 1000.0;
@@ -33,7 +34,7 @@ pub struct Segment {
 pub struct TextDevice {
     pub glyphs: Vec<PositionedGlyph>,
     pub segments: Vec<Segment>,
-    /// Whether the page draws a curve or a glyph without a Unicode value.
+    /// Whether the page draws a curve, a masked image or a glyph without a Unicode value.
     pub has_outlines: bool,
     /// The size in points of one pixel of the page's finest image.
     pub pixel_size: Option<Size>,
@@ -112,7 +113,12 @@ impl<'a> Device<'a> for TextDevice {
         }
     }
 
-    fn draw_image(&mut self, _: Image<'a, '_>, transform: Affine) {
+    fn draw_image(&mut self, image: Image<'a, '_>, transform: Affine) {
+        // A compact scan keeps its text in a mask that is finer than the image that it masks.
+        if let Image::Raster(raster) = image {
+            let dictionary = raster.stream().dict();
+            self.has_outlines |= dictionary.contains_key(MASK) || dictionary.contains_key(SMASK);
+        }
         let size = transform.transform_rect_bbox(Rect::new(0.0, 0.0, 1.0, 1.0)).size();
         self.pixel_size = Some(self.pixel_size.map_or(size, |finest| finest.min(size)));
     }

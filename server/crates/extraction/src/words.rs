@@ -85,6 +85,7 @@ fn build_words(glyphs: &[PositionedGlyph], segments: &[Segment]) -> Vec<Word> {
             baseline: first.origin.y as f32,
             font_size: first.font_size as f32,
             is_struck_through: segments.iter().any(|segment| is_strike(segment, first, right)),
+            is_corroborated: false,
         });
     }
     words

@@ -9,6 +9,8 @@ use crate::table::iterate_title_keys;
 use crate::text::{has_digit, is_digits, to_key};
 
 const MAX_LINE_NUMBER_LENGTH: usize = 3;
+/// These can end a sentence at the start of a row.
+const NUMBER_LIKE_WORDS: &[&str] = &["is", "it", "lot", "so", "to", "too"];
 /// A check mark, a punched hole or the edge of the sheet is read as a character or two.
 const MAX_MARGIN_MARK_LENGTH: usize = 2;
 const MIN_TITLE_COUNT: usize = 3;
@@ -28,8 +30,11 @@ pub fn repair_line_number(words: &mut Vec<Word>) {
 }
 
 fn read_line_number(word: &Word, next: &Word) -> Option<String> {
-    let number = convert_to_digits(word.text.strip_suffix(['.', ','])?);
-    let is_number = is_digits(&number) && number.len() <= MAX_LINE_NUMBER_LENGTH;
+    let text = word.text.strip_suffix(['.', ','])?;
+    let number = convert_to_digits(text);
+    let is_number = is_digits(&number)
+        && !NUMBER_LIKE_WORDS.contains(&text)
+        && number.len() <= MAX_LINE_NUMBER_LENGTH;
     let starts_description = next.text.starts_with(|c: char| c.is_uppercase() || c.is_numeric());
     (is_number && starts_description && parse_amount(&next.text).is_none()).then_some(number)
 }

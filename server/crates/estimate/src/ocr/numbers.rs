@@ -33,7 +33,7 @@ pub fn repair_numbers(mut words: Vec<Word>) -> Vec<Word> {
 pub fn convert_to_digits(text: &str) -> String {
     let convert = |character| match character {
         'O' | 'o' | 'Q' => '0',
-        'l' | 'I' | 'i' | 'L' | '|' | '!' | ']' | '[' => '1',
+        'l' | 'I' | 'i' | 'L' | 't' | '|' | '!' | ']' | '[' => '1',
         'Z' => '2',
         'S' | 's' | '$' | '§' => '5',
         'T' => '7',

@@ -19,7 +19,7 @@ const ITEM_WORDS: &str = "\
     exhaust felt flashing furnace gable gutter gutters haul high hip ice install jack labor \
     laminated layer lb material metal off only paint permit permits pipe profile rain rake remove \
     replace reset rfg ridge roof roofing satellite sheathing shield shingle shingles sidewalk \
-    sidewall single skylight slope starter steep step stories supply tarp tear turbine turtle \
+    sidewall single skylight slope starter steep step stones stories supply tarp tear turbine turtle \
     underlayment valley vent water";
 /// Each group of lowercase characters, with the letter that it resembles.
 const LOOKALIKES: &[(&str, char)] =
@@ -40,7 +40,10 @@ pub fn correct_label_word(word: &mut Word) {
 /// Only for a line's description: elsewhere it would change names such as `Lee` and `Root`.
 pub fn correct_item_word(word: &mut Word) {
     respell_word(word, |text| {
-        ITEMS_BY_SHAPE.get(&reduce_to_shape(text)).copied().or_else(|| find_similar_item(text))
+        let exact_match = ITEM_WORDS.split(' ').find(|item| item.eq_ignore_ascii_case(text));
+        exact_match
+            .or_else(|| ITEMS_BY_SHAPE.get(&reduce_to_shape(text)).copied())
+            .or_else(|| find_similar_item(text))
     });
 }
 
@@ -55,13 +58,19 @@ fn find_similar_item(text: &str) -> Option<&'static str> {
     })
 }
 
-/// Keeps the word's capitalization and the punctuation around it.
+/// Corrects each part of a compound such as `edge/gutter`, and keeps the punctuation around it.
 fn respell_word(word: &mut Word, find_spelling: impl Fn(&str) -> Option<&'static str>) {
-    let text = word.text.trim_matches(|character: char| !character.is_alphanumeric());
-    let Some(spelling) = find_spelling(text) else { return };
-    if text.eq_ignore_ascii_case(spelling) {
-        return;
-    }
+    let respell_part = |part: &str| {
+        let text = part.trim_matches(|character: char| !character.is_alphanumeric());
+        match find_spelling(text).filter(|spelling| !text.eq_ignore_ascii_case(spelling)) {
+            Some(spelling) => part.replacen(text, &copy_capitalization(text, spelling), 1),
+            None => part.to_owned(),
+        }
+    };
+    word.text = word.text.split_inclusive(['/', '-']).map(respell_part).collect();
+}
+
+fn copy_capitalization(text: &str, spelling: &str) -> String {
     let capital_count = match text.matches(char::is_uppercase).count() {
         count if count * 2 > spelling.len() => spelling.len(),
         // `I` for `l` is not a capital, and `l` for `I` is one.
@@ -70,7 +79,7 @@ fn respell_word(word: &mut Word, find_spelling: impl Fn(&str) -> Option<&'static
         _ => usize::from(!text.starts_with(char::is_lowercase)),
     };
     let (capitals, remainder) = spelling.split_at(capital_count);
-    word.text = word.text.replacen(text, &(capitals.to_uppercase() + remainder), 1);
+    capitals.to_uppercase() + remainder
 }
 
 fn index_by_shape(words: &'static str) -> HashMap<String, &'static str> {
@@ -83,5 +92,5 @@ fn reduce_to_shape(text: &str) -> String {
         lookalike.map_or(character, |&(_, letter)| letter)
     };
     let shape: String = text.to_lowercase().chars().map(reduce).collect();
-    shape.replace("rn", "m").replace("utt", "uu")
+    shape.replace("rn", "m").replace("rl", "n").replace("utt", "uu")
 }

@@ -68,11 +68,13 @@ pub fn assign_amounts(amounts: &[Amount], quantity: Decimal, header: &Header) ->
         let tax_and_markup = sum_values(&amounts[price_count..][..markup_count]);
         // A credit line can print its sign on the total alone.
         let error = (multiplier * price).abs() - (total - tax_and_markup).abs();
+        // With a zero price or quantity, total - depreciation = ACV would pass as the equation.
+        let is_markup_plausible = tax_and_markup.is_zero() || tax_and_markup.abs() < total.abs();
         Some(LineAmounts {
             unit_price: (price_count > 0 && header.pricing != Pricing::Extended).then_some(price),
             tax_and_markup,
             total: Some(total),
-            is_verified: error.abs() <= ROUNDING_TOLERANCE && tax_and_markup.abs() <= total.abs(),
+            is_verified: error.abs() <= ROUNDING_TOLERANCE && is_markup_plausible,
             error: error.abs(),
             total_span: Some(span),
         })

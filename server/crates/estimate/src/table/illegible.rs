@@ -1,12 +1,24 @@
-//! Keeps a numbered line whose amounts OCR could not read, as happens under a strike-through.
-//! Such a line can be absent from every total, so nothing else would reveal its loss.
+//! Keeps the lines that OCR read only in part. A struck line is absent from every total, so nothing
+//! else would reveal its loss.
 
 use super::description::parse_line_number;
+use super::header::Header;
+use super::quantity::QuantityRow;
 use crate::layout::{Row, join_paragraphs};
+use crate::ocr::correct_unit;
 use crate::text::join_words;
 use crate::{EstimateLine, TextSource, parse_line_action};
 
 const MAX_NUMBER_STEP: u32 = 3;
+
+/// Whether a row without a line number or valid arithmetic is still an item. A table with inline
+/// headings also has rows of room measurements, which look the same.
+pub fn is_misread_item(cells: &QuantityRow, header: &Header) -> bool {
+    cells.row.source == TextSource::Ocr
+        && !header.has_inline_headings()
+        && cells.amounts.total.is_some()
+        && correct_unit(&cells.unit).is_some()
+}
 
 /// A note can start with a number too, so only one that closely follows `previous_number` counts.
 pub fn starts_illegible_line(row: &Row, previous_number: u32) -> bool {

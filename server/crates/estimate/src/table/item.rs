@@ -1,20 +1,18 @@
 //! Builds an estimate line from its description, its quantity row and the text below them.
 
-use rust_decimal::{Decimal, dec};
-
 use super::description::{clip_to_description, parse_line_number};
-use super::header::{Header, Pricing};
+use super::header::Header;
 use super::quantity::QuantityRow;
+use super::verification::is_reading_verified;
 use crate::layout::{Row, join_paragraphs};
-use crate::ocr::{correct_item_word, correct_unit};
-use crate::text::{contains_any, has_digit, join_words, to_key};
+use crate::ocr::correct_item_word;
+use crate::text::{contains_any, join_words, to_key};
 use crate::{EstimateLine, LineAction, TextSource, Word, parse_line_action};
 
 /// Symbility's line spacing depends on the carrier's font. Its notes are 1.75 em apart.
 const MAX_SYMBILITY_WRAP_SPACING_EM: f32 = 1.45;
 /// Printed instead of the amounts of a line that is paid when incurred.
 const DEFERRAL_MARKER_KEYS: &[&str] = &["pwarr", "pwi", "incurred"];
-const HALF_CENT: Decimal = dec!(0.005);
 
 pub struct Item<'a> {
     /// The line number, the item code and the description, where each is printed.
@@ -37,7 +35,9 @@ impl Item<'_> {
             (above, rows_below) = (row, remainder);
         }
         if self.cells.row.source == TextSource::Ocr {
-            self.words.iter_mut().for_each(correct_item_word);
+            // The line number `1b` resembles the word `lb`.
+            let start_index = parse_line_number(&self.words).map_or(0, |number| number.end_index);
+            self.words[start_index..].iter_mut().for_each(correct_item_word);
         }
         self.build_line(join_paragraphs(rows_below))
     }
@@ -95,32 +95,10 @@ impl Item<'_> {
             total: amounts.total,
             counted_in_total: amounts.total.is_some() && !is_struck_through,
             is_paid_when_incurred: is_struck_through || has_deferral_marker,
-            is_unverified: cells.row.source == TextSource::Ocr && !self.is_confirmed(action),
+            is_unverified: cells.row.source == TextSource::Ocr
+                && !is_reading_verified(cells, header, action),
             page_number: self.page_number,
         }
-    }
-
-    /// Whether a misread figure or unit would have been noticed.
-    fn is_confirmed(&self, action: LineAction) -> bool {
-        let QuantityRow { trailing_words, quantity, priced_quantity, unit, amounts, .. } =
-            &self.cells;
-        let is_lump_sum =
-            self.header.has_unit_column && unit.is_empty() && *quantity <= Decimal::ONE;
-        if correct_unit(unit).is_none() && !is_lump_sum {
-            return false;
-        }
-        if amounts.total.is_none() {
-            // A word such as `REVISED` follows the quantity and the unit.
-            let marker = to_key(&join_words(trailing_words.get(2..).unwrap_or_default()));
-            return !marker.is_empty() && !has_digit(&marker);
-        }
-        // Anywhere else, an error of one cent is a misread last digit.
-        let is_rounded_twice = action == LineAction::RemoveAndReplace && !quantity.is_integer();
-        amounts.is_verified
-            && (amounts.error <= HALF_CENT || is_rounded_twice)
-            && (Decimal::ZERO..Decimal::ONE).contains(&(priced_quantity - quantity))
-            // Without a unit price, no arithmetic involves the quantity.
-            && self.header.pricing != Pricing::Extended
     }
 }
 

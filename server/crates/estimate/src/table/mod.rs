@@ -10,6 +10,7 @@ mod reader;
 mod roof;
 mod sections;
 mod totals;
+mod verification;
 
 use std::cmp::Reverse;
 use std::collections::HashSet;

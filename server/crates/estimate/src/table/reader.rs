@@ -6,7 +6,7 @@ use std::mem;
 use super::ItemTable;
 use super::description::{DescriptionParts, locate_description, parse_line_number};
 use super::header::{Header, find_headers};
-use super::illegible::{build_illegible_line, starts_illegible_line};
+use super::illegible::{build_illegible_line, is_misread_item, starts_illegible_line};
 use super::item::Item;
 use super::quantity::{QuantityRow, parse_damaged_row, parse_quantity_row};
 use super::sections::SectionBuilder;
@@ -112,7 +112,9 @@ impl<'a> TableReader<'a> {
         let is_numbered = parse_line_number(&words).is_some();
         let can_omit_number =
             self.last_line_number.is_none() || cells.row.source == TextSource::Ocr;
-        let is_item = is_numbered || (can_omit_number && cells.amounts.is_verified);
+        let is_item = is_numbered
+            || (can_omit_number && cells.amounts.is_verified)
+            || is_misread_item(&cells, &header);
         if !is_item {
             return None;
         }

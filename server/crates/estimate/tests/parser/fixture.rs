@@ -36,7 +36,15 @@ pub fn build_page(text: &str) -> Page {
         for text in content.split(' ').map(str::to_owned) {
             let right = left + CHARACTER_WIDTH * text.chars().count() as f32;
             if !text.is_empty() {
-                words.push(Word { text, left, right, baseline, font_size, is_struck_through });
+                words.push(Word {
+                    text,
+                    left,
+                    right,
+                    baseline,
+                    font_size,
+                    is_struck_through,
+                    is_corroborated: false,
+                });
             }
             left = right + CHARACTER_WIDTH;
         }

@@ -95,6 +95,21 @@ fn line_with_an_illegible_quantity_is_kept_unverified() {
 }
 
 #[test]
+fn zero_tax_does_not_verify_an_illegible_price() {
+    assert_unverified("3.00   6.00", " TAS   0.00");
+}
+
+#[test]
+fn speck_read_as_a_minus_sign_is_unverified() {
+    assert_unverified(" 100.00", "-100.00");
+}
+
+#[test]
+fn misread_line_without_its_number_is_kept_unverified() {
+    assert_unverified("1. Drip edge                100.00", "   Drip edge                400.00");
+}
+
+#[test]
 fn unknown_unit_is_unverified() {
     assert_unverified("LF", "XW");
 }
@@ -115,17 +130,6 @@ fn numbered_line_without_legible_amounts_prevents_reconciliation() {
 #[test]
 fn deferral_note_of_a_lost_line_prevents_reconciliation() {
     assert_unverified(" Totals:", " This item is payable when incurred.\n Totals:");
-}
-
-#[test]
-fn quantity_without_a_unit_price_is_unverified() {
-    let page = build_ocr_page(
-        "
- Description                 Qty    Estimate Amount  Taxes  Replacement Cost Total
- 4. Remove Roof vent     2.00 EA             $22.00  $1.54                  $23.54",
-    );
-
-    assert!(expect_estimate(parse_document(&[page])).lines[0].is_unverified);
 }
 
 #[test]

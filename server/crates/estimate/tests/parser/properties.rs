@@ -1,4 +1,4 @@
-use estimate::{DocumentContent, Page, parse_document};
+use estimate::{DocumentContent, Page, Word, parse_document};
 use proptest::collection::vec;
 use proptest::prelude::*;
 use proptest::sample::{Index, select};
@@ -74,6 +74,22 @@ proptest! {
         let estimate = expect_estimate(parse_document(&[page]));
 
         prop_assert_eq!(format_lines(&estimate), expected);
+    }
+
+    #[test]
+    fn misread_figure_never_reconciles(
+        (text, expected) in generate_table(),
+        index: Index,
+        misreading in "[0-9.,$lSTA]{1,7}",
+    ) {
+        let mut page = build_ocr_page(&text);
+        let is_figure = |word: &&mut Word| word.left > 160.0 && word.text.parse::<f32>().is_ok();
+        let mut figures: Vec<&mut Word> = page.words.iter_mut().filter(is_figure).collect();
+        index.get_mut(&mut figures).text = misreading;
+
+        let estimate = expect_estimate(parse_document(&[page]));
+
+        prop_assert!(!estimate.is_reconciled || format_lines(&estimate) == expected);
     }
 
     #[test]

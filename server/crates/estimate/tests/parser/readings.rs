@@ -4,6 +4,10 @@ use estimate::{Estimate, find_doubtful_pages, merge_reading, parse_document};
 
 use crate::fixture::{TABLE, build_ocr_page, expect_estimate, parse_estimate};
 
+const WORKSHEET: &str = "
+ Description                 Qty    Estimate Amount  Taxes  Replacement Cost Total
+ 4. Remove Roof vent     2.00 EA             $22.00  $1.54                  $23.54";
+
 fn merge_texts(first_reading: &str, second_reading: &str) -> Estimate {
     let mut pages = [build_ocr_page(first_reading)];
     merge_reading(&mut pages, 0, &build_ocr_page(second_reading));
@@ -49,5 +53,17 @@ fn line_that_fails_in_both_readings_stays_unverified() {
         merge_texts(&TABLE.replace("100.00", "400.00"), &TABLE.replace("100.00", "700.00"));
 
     assert_eq!(estimate.lines[0].quantity.to_string(), "400.00");
+    assert!(estimate.lines[0].is_unverified);
+}
+
+#[test]
+fn quantity_without_a_price_is_verified_when_the_readings_agree() {
+    assert!(!merge_texts(WORKSHEET, WORKSHEET).lines[0].is_unverified);
+}
+
+#[test]
+fn quantity_without_a_price_is_unverified_when_the_readings_differ() {
+    let estimate = merge_texts(WORKSHEET, &WORKSHEET.replace("2.00 EA", "7.00 EA"));
+
     assert!(estimate.lines[0].is_unverified);
 }

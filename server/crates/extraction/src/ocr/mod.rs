@@ -70,7 +70,8 @@ fn retry_doubtful_pages(
         .into_iter()
         .filter_map(|index| Some((index, recognized_pages.get(&index)?)))
         .collect();
-    for (index, reading) in read_in_parallel(&doubtful_pages, |page| page.recognize_again(filter)) {
+    let readings = read_in_parallel(&doubtful_pages, |page| page.recognize_again(filter).map(Some));
+    for (index, reading) in readings {
         merge_reading(pages, index, &reading);
     }
 }

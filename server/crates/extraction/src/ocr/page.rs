@@ -1,5 +1,7 @@
 //! Recognizes the words of one page image.
 
+use std::cmp;
+
 use estimate::{Page, TextSource};
 use image::imageops::FilterType;
 use image::{DynamicImage, GrayImage};
@@ -9,8 +11,10 @@ use super::rulings::erase_rulings;
 use super::tesseract::{detect_quarter_turns, recognize_text};
 use super::tsv::{POINTS_PER_PIXEL, build_words, measure_legibility, parse_word_boxes};
 
-/// Upside-down text, blurred text and textures stay below this fraction of confident words.
-const MIN_LEGIBILITY: f32 = 0.3;
+/// Fractions of confident words. Upside-down text stays below the first, and blurred text and
+/// textures below the second.
+const MIN_UPRIGHT_LEGIBILITY: f32 = 0.45;
+const MIN_LEGIBILITY: f32 = 0.2;
 const BLUR_SIGMA_PIXELS: f32 = 1.2;
 const WIDE_SCALE: f32 = 1.4;
 const SMALL_SCALE: f32 = 0.7;
@@ -19,6 +23,7 @@ pub struct RecognizedPage {
     pub page: Page,
     /// Upright and straightened.
     image: DynamicImage,
+    legibility: f32,
 }
 
 /// A change to the image after which Tesseract makes other mistakes.
@@ -36,20 +41,26 @@ pub enum RetryFilter {
 /// Returns `None` for a page without legible text.
 pub fn recognize_page(image: GrayImage) -> anyhow::Result<Option<RecognizedPage>> {
     let Some(normalized) = normalize_page(image) else { return Ok(None) };
+    let read_turned_page = |quarter_turns| {
+        let image = normalized.straighten_rows(quarter_turns);
+        let (page, legibility) = read_image(&erase_rulings(&image))?;
+        anyhow::Ok(RecognizedPage { page, image, legibility })
+    };
     let quarter_turns = normalized.guess_quarter_turns();
-    let image = normalized.straighten_rows(quarter_turns);
-    if let Some(page) = read_image(&erase_rulings(&image))? {
-        return Ok(Some(RecognizedPage { page, image }));
-    }
+    let mut recognized = read_turned_page(quarter_turns)?;
     // Tesseract's own orientation check is too slow to run on every page.
-    let Some(further_turns @ 1..) = detect_quarter_turns(&image) else { return Ok(None) };
-    let image = normalized.straighten_rows(quarter_turns + further_turns);
-    Ok(read_image(&erase_rulings(&image))?.map(|page| RecognizedPage { page, image }))
+    if recognized.legibility < MIN_UPRIGHT_LEGIBILITY
+        && let Some(further_turns @ 1..) = detect_quarter_turns(&recognized.image)
+    {
+        let turned = read_turned_page(quarter_turns + further_turns)?;
+        recognized = cmp::max_by(recognized, turned, |a, b| a.legibility.total_cmp(&b.legibility));
+    }
+    Ok((recognized.legibility >= MIN_LEGIBILITY).then_some(recognized))
 }
 
 impl RecognizedPage {
     /// Returns another reading in the same coordinates.
-    pub fn recognize_again(&self, filter: RetryFilter) -> anyhow::Result<Option<Page>> {
+    pub fn recognize_again(&self, filter: RetryFilter) -> anyhow::Result<Page> {
         let image = match filter {
             RetryFilter::Blur => self.image.blur(BLUR_SIGMA_PIXELS),
             RetryFilter::Widen => {
@@ -59,19 +70,22 @@ impl RecognizedPage {
                 scale_image(&erase_rulings(&self.image), SMALL_SCALE, SMALL_SCALE)
             }
         };
-        Ok(read_image(&image)?.map(|page| resize_page(page, self.page.width, self.page.height)))
+        let (page, _) = read_image(&image)?;
+        Ok(resize_page(page, self.page.width, self.page.height))
     }
 }
 
-fn read_image(image: &DynamicImage) -> anyhow::Result<Option<Page>> {
+/// Returns the page and its legibility.
+fn read_image(image: &DynamicImage) -> anyhow::Result<(Page, f32)> {
     let tsv = recognize_text(image)?;
     let boxes = parse_word_boxes(&tsv);
-    Ok((measure_legibility(&boxes) >= MIN_LEGIBILITY).then(|| Page {
+    let page = Page {
         width: image.width() as f32 * POINTS_PER_PIXEL,
         height: image.height() as f32 * POINTS_PER_PIXEL,
         source: TextSource::Ocr,
         words: build_words(&boxes),
-    }))
+    };
+    Ok((page, measure_legibility(&boxes)))
 }
 
 fn scale_image(image: &DynamicImage, x_scale: f32, y_scale: f32) -> DynamicImage {

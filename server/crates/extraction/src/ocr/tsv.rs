@@ -95,6 +95,7 @@ fn build_line(boxes: &[WordBox]) -> Vec<Word> {
         baseline,
         font_size,
         is_struck_through: false,
+        is_corroborated: false,
     };
     boxes.iter().map(build_word).collect()
 }
