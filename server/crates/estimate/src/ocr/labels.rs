@@ -31,12 +31,14 @@ pub fn repair_line_number(words: &mut Vec<Word>) {
 
 fn read_line_number(word: &Word, next: &Word) -> Option<String> {
     let text = word.text.strip_suffix(['.', ','])?;
-    let number = convert_to_digits(text);
+    let digits = text.strip_suffix(['a', 'b']).unwrap_or(text);
+    let number = convert_to_digits(digits);
     let is_number = is_digits(&number)
         && !NUMBER_LIKE_WORDS.contains(&text)
         && number.len() <= MAX_LINE_NUMBER_LENGTH;
     let starts_description = next.text.starts_with(|c: char| c.is_uppercase() || c.is_numeric());
-    (is_number && starts_description && parse_amount(&next.text).is_none()).then_some(number)
+    (is_number && starts_description && parse_amount(&next.text).is_none())
+        .then(|| number + &text[digits.len()..])
 }
 
 /// In a row where most words resemble column titles, replaces each with the nearest title.

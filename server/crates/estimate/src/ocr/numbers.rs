@@ -75,15 +75,17 @@ fn format_amount(text: &str) -> Option<String> {
 
 /// Appends `next` to `word` if they are the parts of one amount, such as `1,` and `322.43`.
 fn join_fragments(word: &mut Word, next: &Word) -> bool {
-    let is_split = next.left - word.right <= MAX_FRAGMENT_GAP_EM * word.font_size
+    let gap = next.left - word.right;
+    let joined = format!("{}{}", word.text, next.text);
+    // Without any gap, `0.SO` was split as if `0.` were a line number.
+    let is_split = (gap == 0.0 || has_digit(&next.text))
+        && gap <= MAX_FRAGMENT_GAP_EM * word.font_size
         && (word.text.contains(SEPARATORS) || next.text.starts_with(SEPARATORS))
         && has_digit(&word.text)
-        && has_digit(&next.text)
         && repair_amount(&word.text).is_none()
-        && repair_amount(&format!("{}{}", word.text, next.text)).is_some();
+        && (repair_amount(&joined).is_some() || find_joined_unit(&joined).is_some());
     if is_split {
-        word.text.push_str(&next.text);
-        word.right = next.right;
+        (word.text, word.right) = (joined, next.right);
     }
     is_split
 }
@@ -111,15 +113,18 @@ fn find_unit_index(text: &str) -> Option<usize> {
     text.char_indices().rev().nth(UNIT_LENGTH - 1).map(|(index, _)| index)
 }
 
-/// Splits `L.11SQ`, `17.538Q` or `100EA` before the unit.
-fn split_unit(word: Word) -> Vec<Word> {
-    let is_boundary = |&index: &usize| {
-        let (quantity, unit) = word.text.split_at(index);
+/// Returns the byte index of the unit in `L.11SQ`, `17.538Q` or `100EA`.
+fn find_joined_unit(text: &str) -> Option<usize> {
+    find_unit_index(text).filter(|&index| {
+        let (quantity, unit) = text.split_at(index);
         let has_lost_point =
             quantity.len() > 2 && is_digits(quantity) && !unit.contains(char::is_lowercase);
         (has_lost_point || repair_amount(quantity).is_some()) && correct_unit(unit).is_some()
-    };
-    match find_unit_index(&word.text).filter(is_boundary) {
+    })
+}
+
+fn split_unit(word: Word) -> Vec<Word> {
+    match find_joined_unit(&word.text) {
         Some(index) => split_word(word, index).into(),
         None => vec![word],
     }

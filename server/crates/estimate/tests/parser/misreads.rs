@@ -30,6 +30,11 @@ fn letters_in_a_number_are_digits() {
 }
 
 #[test]
+fn letters_for_both_decimals_are_digits() {
+    assert_repaired("100.00 LF", " 100.OOLF");
+}
+
+#[test]
 fn comma_before_two_decimals_is_a_point() {
     assert_repaired("3.00", "3,00");
 }
@@ -57,6 +62,11 @@ fn misread_unit_is_split_from_its_quantity() {
 #[test]
 fn misread_line_number_is_repaired() {
     assert_repaired("1. Drip", "l, Drip");
+}
+
+#[test]
+fn misread_line_number_keeps_its_letter() {
+    assert_eq!(parse_misread_table("1. Drip edge ", "Sa. Drip edge").lines[0].line_no, "5a");
 }
 
 #[test]

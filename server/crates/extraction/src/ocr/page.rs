@@ -48,9 +48,10 @@ pub fn recognize_page(image: GrayImage) -> anyhow::Result<Option<RecognizedPage>
     };
     let quarter_turns = normalized.guess_quarter_turns();
     let mut recognized = read_turned_page(quarter_turns)?;
-    // Tesseract's own orientation check is too slow to run on every page.
+    // Tesseract's own orientation check is too slow to run on every page. It fails on a page
+    // of a few rows, whose capitals and digits align equally well upside down.
     if recognized.legibility < MIN_UPRIGHT_LEGIBILITY
-        && let Some(further_turns @ 1..) = detect_quarter_turns(&recognized.image)
+        && let further_turns @ 1.. = detect_quarter_turns(&recognized.image).unwrap_or(2)
     {
         let turned = read_turned_page(quarter_turns + further_turns)?;
         recognized = cmp::max_by(recognized, turned, |a, b| a.legibility.total_cmp(&b.legibility));

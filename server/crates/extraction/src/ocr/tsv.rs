@@ -11,6 +11,8 @@ const DESCENDING_CHARACTERS: &str = "gjpqyQ()[]{}|@_$,;";
 const MIN_LEGIBLE_CONFIDENCE: f32 = 75.0;
 /// Specks are read as one or two characters, often with a high confidence.
 const MIN_RATED_WORD_LENGTH: usize = 4;
+/// One or two confident words occur by chance, even on a page that is upside down.
+const MIN_RATED_WORD_COUNT: usize = 12;
 /// Leaves room for a line number beside the legible words.
 const TEXT_MARGIN_POINTS: f32 = 30.0;
 
@@ -73,7 +75,8 @@ pub fn parse_word_boxes(tsv: &str) -> Vec<WordBox<'_>> {
 /// Returns the fraction of the words that Tesseract is confident of.
 pub fn measure_legibility(boxes: &[WordBox]) -> f32 {
     let rated_count = boxes.iter().filter(|word| word.is_rated()).count();
-    boxes.iter().filter(|word| word.is_legible()).count() as f32 / rated_count.max(1) as f32
+    boxes.iter().filter(|word| word.is_legible()).count() as f32
+        / rated_count.max(MIN_RATED_WORD_COUNT) as f32
 }
 
 pub fn build_words(boxes: &[WordBox]) -> Vec<Word> {
