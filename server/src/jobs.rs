@@ -4,7 +4,8 @@
 use std::time::Duration;
 
 use graphile_worker::{
-    JobSpec, LocalQueueConfig, TaskHandler, WorkerContext, WorkerOptions, WorkerUtils,
+    JobSpec, LocalQueueConfig, RefetchDelayConfig, TaskHandler, WorkerContext, WorkerOptions,
+    WorkerUtils,
 };
 use sqlx::{PgConnection, PgPool};
 use tokio_util::sync::CancellationToken;
@@ -17,6 +18,7 @@ use crate::{
 
 const SCHEMA: &str = "graphile_worker";
 const GENERAL_CONCURRENCY: usize = 8;
+const IDLE_POLL_INTERVAL: Duration = Duration::from_millis(250);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
 /// The jobs of a worker without a heartbeat for this long are retried elsewhere.
 const HEARTBEAT_TIMEOUT: Duration = Duration::from_secs(20);
@@ -74,23 +76,31 @@ pub fn create_worker_options(state: &AppState) -> WorkerOptions {
 /// Runs jobs until `shutdown`. OCR has its own worker, so that a long scan delays no other job.
 pub async fn run_workers(state: &AppState, shutdown: &CancellationToken) {
     tokio::join!(
-        supervise_worker(state, shutdown, register_general_jobs, GENERAL_CONCURRENCY),
-        supervise_worker(state, shutdown, documents::register_ocr_jobs, 1),
+        supervise_worker(state, shutdown, configure_general_worker),
+        supervise_worker(state, shutdown, |options| documents::register_ocr_jobs(options)
+            .concurrency(1)),
     );
+}
+
+/// Without a local queue, a backlog drains at only `concurrency` jobs per second. Without a refetch
+/// delay, an empty local queue polls continuously. A new job ends the delay.
+fn configure_general_worker(options: WorkerOptions) -> WorkerOptions {
+    let refetch_delay =
+        RefetchDelayConfig::default().with_duration(IDLE_POLL_INTERVAL).with_max_abort_threshold(1);
+    let local_queue = LocalQueueConfig::default()
+        .with_size(GENERAL_CONCURRENCY)
+        .with_refetch_delay(refetch_delay);
+    register_general_jobs(options).concurrency(GENERAL_CONCURRENCY).local_queue(local_queue)
 }
 
 /// Restarts the worker, which returns on its first database error.
 async fn supervise_worker(
     state: &AppState,
     shutdown: &CancellationToken,
-    register_jobs: fn(WorkerOptions) -> WorkerOptions,
-    concurrency: usize,
+    configure_worker: fn(WorkerOptions) -> WorkerOptions,
 ) {
     while !shutdown.is_cancelled() {
-        let options = register_jobs(create_worker_options(state))
-            .concurrency(concurrency)
-            // Without a local queue, a backlog drains at only `concurrency` jobs per second.
-            .local_queue(LocalQueueConfig::default().with_size(concurrency))
+        let options = configure_worker(create_worker_options(state))
             .heartbeat_interval(HEARTBEAT_INTERVAL)
             .sweep_interval(HEARTBEAT_INTERVAL)
             .sweep_threshold(HEARTBEAT_TIMEOUT)

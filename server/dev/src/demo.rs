@@ -16,17 +16,20 @@ use crate::samples::SampleEstimate;
 pub const DEMO_EMAIL: &str = "office@summitroofing.example";
 const DEMO_CREDIT_COUNT: i32 = 5;
 
-/// Status, age in days, address, pitch and drip edge length. `analyzing` lasts only for a transaction.
-const DEMO_CLAIMS: [(&str, i64, &str, u8, &str); 9] = [
-    ("closed", 40, "702 Tumbleweed Bend, Lubbock, TX 79424", 5, "188"),
-    ("approved", 30, "9306 W Quarry Ln, Aurora, CO 80016", 10, "312"),
-    ("denied", 20, "58 Meadowlark Spur, Enid, OK 73703", 6, "204"),
-    ("sent", 8, "2240 Bluestem Crossing, Wichita, KS 67226", 9, "275"),
-    ("partially_approved", 6, "615 Sandhill Loop, Denton, TX 76210", 8, "246"),
-    ("awaiting_response", 5, "3318 Prairie Fox Trl, Frisco, TX 75035", 7, "230"),
-    ("opened", 2, "1470 Caddo Ridge Rd, Rockwall, TX 75087", 11, "260"),
-    ("analyzed", 1, "117 Cedar Bluff Ct, Moore, OK 73160", 6, "322"),
-    ("draft", 0, "86 Windmill Draw, Ardmore, OK 73401", 0, "0"),
+const CARRIER_NAMES: [&str; 3] =
+    ["Front Range Insurance", "Red River Casualty", "Lone Prairie Mutual"];
+
+/// Status, age in days, address, insured and pitch. `analyzing` lasts only for a transaction.
+const DEMO_CLAIMS: [(&str, i64, &str, &str, u8); 9] = [
+    ("closed", 40, "702 Tumbleweed Bend, Lubbock, TX 79424", "Odell Pruitt", 5),
+    ("approved", 30, "9306 W Quarry Ln, Aurora, CO 80016", "Marisol Etcheverry", 10),
+    ("denied", 20, "58 Meadowlark Spur, Enid, OK 73703", "Hollis Varga", 6),
+    ("sent", 8, "2240 Bluestem Crossing, Wichita, KS 67226", "Tamsin Oyelaran", 9),
+    ("partially_approved", 6, "615 Sandhill Loop, Denton, TX 76210", "Ruben Achterberg", 8),
+    ("awaiting_response", 5, "3318 Prairie Fox Trl, Frisco, TX 75035", "Noor Castellane", 7),
+    ("opened", 2, "1470 Caddo Ridge Rd, Rockwall, TX 75087", "Wendell Ibarrola", 11),
+    ("analyzed", 1, "117 Cedar Bluff Ct, Moore, OK 73160", "Greta Sundaresan", 7),
+    ("draft", 0, "86 Windmill Draw, Ardmore, OK 73401", "Amos Lindqvist", 0),
 ];
 
 /// Does nothing if the account has been seeded before. The server must be running.
@@ -51,10 +54,19 @@ pub async fn seed_demo_account(state: &AppState, fakes: &Fakes) -> anyhow::Resul
     client.patch("/account", company).await.expect_success();
     accounts::add_credits(&state.pool, session.user.id, DEMO_CREDIT_COUNT).await?;
 
-    for (status, age_days, address, pitch_rise, drip_edge_lf) in DEMO_CLAIMS {
+    for (index, (status, age_days, address, insured_name, pitch_rise)) in
+        DEMO_CLAIMS.into_iter().enumerate()
+    {
         fakes.clock.advance_by(Duration::days(-age_days));
-        let estimate = SampleEstimate { address: address.to_owned(), ..SampleEstimate::default() };
-        let answers = json!({ "pitch_rise": pitch_rise, "drip_edge_lf": drip_edge_lf });
+        let estimate = SampleEstimate {
+            address: address.to_owned(),
+            insured_name: insured_name.to_owned(),
+            carrier_name: CARRIER_NAMES[index % CARRIER_NAMES.len()].to_owned(),
+            claim_number: format!("{}-R{}", 21 + index, 904 - 7 * age_days),
+            ..SampleEstimate::default()
+        };
+        let answers =
+            json!({ "pitch_rise": pitch_rise, "drip_edge_lf": (190 + 14 * index).to_string() });
         create_claim_in_status(state, &client, status, estimate, answers).await?;
         fakes.clock.advance_by(Duration::days(age_days));
     }
@@ -84,10 +96,15 @@ async fn create_claim_in_status(
     claim.request_send(&estimate.adjuster_email).await;
     claim.wait_for_status("sent").await;
     if matches!(status, "awaiting_response" | "partially_approved") {
-        let revised = SampleEstimate { address: estimate.address, ..build_revised_estimate() };
+        let revised = SampleEstimate { lines: build_revised_estimate().lines, ..estimate };
         deliver_reply(state, claim.claim_id, Some(revised)).await?;
         wait_until(|| async { claim.get("/comparison").await["proposed_status"].is_string() })
             .await;
+    }
+    if status == "closed" {
+        claim.post("/status", json!({ "status": "approved" })).await;
+        claim.post("/job-complete", Value::Null).await;
+        claim.post("/mark-collected", Value::Null).await;
     }
     if !matches!(status, "sent" | "awaiting_response") {
         claim.post("/timeline/read", Value::Null).await;

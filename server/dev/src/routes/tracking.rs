@@ -42,7 +42,9 @@ async fn deliver_sample_reply(
     owned: OwnedClaim,
     body: Json<ReplyRequest>,
 ) -> ApiResult<HttpResponse> {
-    deliver_reply(&state, owned.claim.id, body.has_revised_estimate.then(build_revised_estimate))
-        .await?;
+    let mut estimate = build_revised_estimate();
+    // An estimate of another claim would not be compared.
+    estimate.claim_number = owned.claim.claim_number.unwrap_or(estimate.claim_number);
+    deliver_reply(&state, owned.claim.id, body.has_revised_estimate.then_some(estimate)).await?;
     Ok(HttpResponse::NoContent().finish())
 }
