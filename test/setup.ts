@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 import { stubClaims } from './builders/claim';
 import { buildUser } from './builders/user';
@@ -17,3 +17,6 @@ beforeEach(() => {
   stubResponse('GET', '/account', buildUser());
   stubClaims([]);
 });
+
+// The library's own cleanup first yields to timers, whose updates then happen outside `act`.
+afterEach(cleanup);
