@@ -8,3 +8,18 @@ export function splitAddress(address: string): { street: string; locality: strin
   const [street, ...rest] = address.split(',');
   return { street, locality: rest.join(',').trim() };
 }
+
+/** Ignores case, accents and punctuation. */
+export function containsAllWords(text: string, searchText: string): boolean {
+  const normalizedText = normalizeForSearch(text);
+  return normalizeForSearch(searchText)
+    .split(/\s+/)
+    .every(word => normalizedText.includes(word));
+}
+
+function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f.,'’#-]/g, '');
+}

@@ -1,4 +1,5 @@
 import { ClaimStatus, type Claim } from '../../../shared/api';
+import { containsAllWords } from '../../../shared/format';
 
 export type ClaimFilter = 'all' | 'needsAction' | ClaimStatus;
 
@@ -29,16 +30,5 @@ export function matchesFilter(claim: Claim, filter: ClaimFilter): boolean {
 
 export function matchesSearch(claim: Claim, searchText: string): boolean {
   const fields = [claim.address, claim.client_name, claim.carrier_name, claim.claim_number];
-  const claimText = normalizeForSearch(fields.join(' '));
-  return normalizeForSearch(searchText)
-    .split(/\s+/)
-    .every(word => claimText.includes(word));
-}
-
-/** Removes case, accents and punctuation. */
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f.,'’#-]/g, '');
+  return containsAllWords(fields.join(' '), searchText);
 }

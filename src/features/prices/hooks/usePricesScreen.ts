@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { usePricesQuery } from './usePricesQuery';
 import type { Price } from '../../../shared/api';
+import { containsAllWords } from '../../../shared/format';
 
 export function usePricesScreen() {
   const pricesQuery = usePricesQuery();
@@ -24,15 +25,5 @@ export function usePricesScreen() {
 
 /** Searches both languages, because Spanish-speaking crews use many English trade terms. */
 function matchesSearch({ name }: Price, searchText: string): boolean {
-  const names = normalizeText(`${name.en} ${name.es}`);
-  return normalizeText(searchText)
-    .split(' ')
-    .every(word => names.includes(word));
-}
-
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+  return containsAllWords(`${name.en} ${name.es}`, searchText);
 }
