@@ -1,6 +1,7 @@
 import { changeLanguage } from 'i18next';
 import { useEffect } from 'react';
 
+import { useOfflinePrefetch } from './useOfflinePrefetch';
 import { useUnfinishedPurchases } from '../features/credits';
 import { useReminderNotifications } from '../features/reminders';
 import { useAccountQuery } from '../shared/session';
@@ -10,6 +11,7 @@ export function BackgroundTasks() {
   useAccountLanguage();
   useUnfinishedPurchases();
   useReminderNotifications();
+  useOfflinePrefetch();
   return null;
 }
 

@@ -3,6 +3,7 @@ export { ClientFields, clientFieldSchemas } from './components/ClientFields';
 export { EditClaimSheet } from './components/EditClaimSheet';
 export { LockedTab } from './components/LockedTab';
 export { getInitialTab } from './domain/claimSteps';
+export { getClaimQueryOptions } from './hooks/claimQueryOptions';
 export { useClaimsQuery } from './hooks/useClaimsQuery';
 export { useCurrentClaim } from './hooks/useCurrentClaim';
 export { useShowClaimTab } from './hooks/useShowClaimTab';

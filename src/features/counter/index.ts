@@ -1,1 +1,2 @@
+export { getCounterQueryOptions } from './hooks/counterQueryOptions';
 export { CounterScreen } from './screens/CounterScreen';

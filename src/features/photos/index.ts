@@ -1,2 +1,3 @@
+export { getPhotosQueryOptions } from './hooks/photosQueryOptions';
 export { photoWriteHandler } from './hooks/usePhotoQueue';
 export { PhotosScreen } from './screens/PhotosScreen';

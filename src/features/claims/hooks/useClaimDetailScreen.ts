@@ -1,7 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { deleteClaim, getClaim } from '../../../shared/api';
+import { getClaimQueryOptions } from './claimQueryOptions';
+import { deleteClaim } from '../../../shared/api';
 import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
 import { queryKeys } from '../../../shared/query';
 
@@ -10,10 +11,7 @@ export function useClaimDetailScreen() {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const [openSheet, setOpenSheet] = useState<'edit' | 'delete' | null>(null);
-  const claimQuery = useQuery({
-    queryKey: queryKeys.claim(claimId),
-    queryFn: () => getClaim(claimId),
-  });
+  const claimQuery = useQuery(getClaimQueryOptions(claimId));
   const deletion = useMutation({
     mutationFn: () => deleteClaim(claimId),
     async onSuccess() {

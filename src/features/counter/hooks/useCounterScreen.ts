@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { getCounterQueryOptions } from './counterQueryOptions';
 import { useLineInclusion } from './useLineInclusion';
-import { getCounter, type CounterLine } from '../../../shared/api';
+import type { CounterLine } from '../../../shared/api';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
-import { queryKeys } from '../../../shared/query';
 import { useCurrentClaim, useShowClaimTab } from '../../claims';
 import { groupLines } from '../domain/lineGroups';
 
@@ -16,10 +16,7 @@ export function useCounterScreen() {
   const showTab = useShowClaimTab();
   // Without a line, the editor adds one.
   const [editor, setEditor] = useState<{ line?: CounterLine } | null>(null);
-  const counterQuery = useQuery({
-    queryKey: queryKeys.counter(claimId),
-    queryFn: () => getCounter(claimId),
-  });
+  const counterQuery = useQuery(getCounterQueryOptions(claimId));
   const inclusion = useLineInclusion(claimId, counterQuery.data?.lines ?? []);
 
   return {

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { getPhotosQueryOptions } from './photosQueryOptions';
 import { usePhotoQueue } from './usePhotoQueue';
-import { deletePhoto, listPhotoRequirements, type PhotoShot } from '../../../shared/api';
-import { queryKeys, useClaimMutation } from '../../../shared/query';
+import { deletePhoto, type PhotoShot } from '../../../shared/api';
+import { useClaimMutation } from '../../../shared/query';
 import type { LocalFile } from '../../../shared/services';
 import { useCurrentClaim, useShowClaimTab } from '../../claims';
 import { buildShotList, hasPhoto, needsAttention, type ShotEntry } from '../domain/shotList';
@@ -13,10 +14,7 @@ export function usePhotosScreen() {
   const showTab = useShowClaimTab();
   const { writes, submitPhoto, discardQueuedPhoto } = usePhotoQueue(claim);
   const [viewedShot, setViewedShot] = useState<PhotoShot | null>(null);
-  const photosQuery = useQuery({
-    queryKey: queryKeys.photos(claim.id),
-    queryFn: () => listPhotoRequirements(claim.id),
-  });
+  const photosQuery = useQuery(getPhotosQueryOptions(claim.id));
   const deletion = useClaimMutation(claim.id, (shot: PhotoShot) => deletePhoto(claim.id, shot));
   const entries = buildShotList(photosQuery.data?.requirements ?? [], writes);
   const closeViewer = () => setViewedShot(null);
