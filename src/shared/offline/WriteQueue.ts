@@ -1,4 +1,4 @@
-import { getErrorCode, getErrorMessage, isRefusal } from '../api';
+import { getErrorCode, getErrorMessage, isConnectionError, isRefusal } from '../api';
 import type { KeyValueStorage } from '../services';
 
 const STORAGE_KEY = 'writeQueue';
@@ -44,7 +44,7 @@ export class WriteQueue {
   /** Stores `write`, then tries to send it. */
   async submitWrite(write: QueuedWrite): Promise<'sent' | 'queued' | 'refused'> {
     await this.setWrites([...this.writes.filter(other => !hasSameTarget(other, write)), write]);
-    await this.tryFlushWrites();
+    await Promise.allSettled([this.flushWrites(write.claimId)]);
     const remainingWrite = this.writes.find(other => hasSameTarget(other, write));
     if (!remainingWrite) {
       return 'sent';
@@ -56,16 +56,24 @@ export class WriteQueue {
     return this.setWrites(this.writes.filter(other => other !== write));
   }
 
-  /** Sends the waiting writes, one flush at a time. Rejects if the server is unreachable. */
-  flushWrites(): Promise<void> {
-    const flush = this.activeFlush.then(() => this.sendWaitingWrites());
+  /** Sends the claim's waiting writes, one flush at a time. Rejects if one stays waiting. */
+  flushWrites(claimId: string): Promise<void> {
+    const flush = this.activeFlush.then(() => this.sendWaitingWrites(claimId));
     this.activeFlush = Promise.allSettled([flush]);
     return flush;
   }
 
-  /** Like `flushWrites`, but leaves a failure to the next flush. */
-  async tryFlushWrites(): Promise<void> {
-    await Promise.allSettled([this.flushWrites()]);
+  /** Leaves a failure to the next flush. A server error for one claim does not block the others. */
+  async flushAllWrites(): Promise<void> {
+    for (const claimId of new Set(this.writes.map(write => write.claimId))) {
+      try {
+        await this.flushWrites(claimId);
+      } catch (error) {
+        if (isConnectionError(error)) {
+          return;
+        }
+      }
+    }
   }
 
   /** Stops sending and storing, so that a flush never continues into another user's session. */
@@ -73,8 +81,8 @@ export class WriteQueue {
     this.isClosed = true;
   }
 
-  private async sendWaitingWrites(): Promise<void> {
-    const write = this.writes.find(({ refusalMessage }) => !refusalMessage);
+  private async sendWaitingWrites(claimId: string): Promise<void> {
+    const write = this.writes.find(other => other.claimId === claimId && !other.refusalMessage);
     if (!write || this.isClosed) {
       return;
     }
@@ -84,7 +92,7 @@ export class WriteQueue {
     } catch (error) {
       await this.handleFailure(write, error);
     }
-    await this.sendWaitingWrites();
+    await this.sendWaitingWrites(claimId);
   }
 
   private handleFailure(write: QueuedWrite, error: unknown): Promise<void> {

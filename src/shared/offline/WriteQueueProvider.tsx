@@ -64,7 +64,7 @@ export function WriteQueueProvider({ storage, handlers, children }: WriteQueuePr
   );
 
   useEffect(() => {
-    const flushWrites = () => queue.tryFlushWrites();
+    const flushWrites = () => queue.flushAllWrites();
     queue
       .open()
       .finally(() => setIsRestored(true))

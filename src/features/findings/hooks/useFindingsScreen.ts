@@ -22,7 +22,7 @@ export function useFindingsScreen() {
   const findingsQuery = useFindingsQuery(claimId);
   const noFindingsWarning = useDisclosure();
   const opening = useOpenClaim(claimId, () => showTab('Counter'));
-  const sync = useMutation({ mutationFn: () => queue.flushWrites() });
+  const sync = useMutation({ mutationFn: () => queue.flushWrites(claimId) });
   const hasWaitingAnswers = queuedAnswers !== undefined && !queuedAnswers.refusalMessage;
 
   return {

@@ -15,7 +15,7 @@ export function useOpenClaim(claimId: string, onOpened: () => void) {
   const creditBalance = useAccountQuery().data?.credit_balance;
 
   async function flushAndOpen() {
-    await queue.flushWrites();
+    await queue.flushWrites(claimId);
     return openClaim(claimId).finally(() => {
       queryClient.invalidateQueries({ queryKey: queryKeys.account });
     });

@@ -17,7 +17,7 @@ export function useSendMutations(claimId: string, language: Language, latestRevi
   const input = { idempotency_key: `after-${latestRevision?.id ?? 'none'}`, language };
 
   async function createRevision(postRevision: () => Promise<Revision>) {
-    await queue.flushWrites();
+    await queue.flushWrites(claimId);
     await postRevision();
     // Not awaited: the send's result must not wait for an answer to the system's prompt.
     requestNotificationPermission();

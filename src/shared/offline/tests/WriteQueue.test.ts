@@ -34,7 +34,7 @@ test('a write made without a connection is sent after a restart', async () => {
   await (await openQueue(storage)).submitWrite(WRITE);
   restoreConnection();
 
-  await (await openQueue(storage)).flushWrites();
+  await (await openQueue(storage)).flushAllWrites();
 
   expect(listRequestBodies('PUT', '/note')).toEqual([{ text: 'first' }]);
 });
@@ -53,7 +53,7 @@ test('concurrent flushes send a write once', async () => {
   await queue.submitWrite(WRITE);
   restoreConnection();
 
-  await Promise.all([queue.flushWrites(), queue.flushWrites()]);
+  await Promise.all([queue.flushAllWrites(), queue.flushAllWrites()]);
 
   expect(listRequestBodies('PUT', '/note')).toHaveLength(1);
 });
@@ -74,13 +74,37 @@ test('a 401 leaves the write queued', async () => {
   expect(await queue.submitWrite(WRITE)).toBe('queued');
 });
 
+describe('behind a write that fails with a server error', () => {
+  async function queueWritesOfTwoClaims() {
+    const queue = await openQueue();
+    await queue.submitWrite({ ...WRITE, claimId: 'failing-claim', payload: { text: 'failing' } });
+    await queue.submitWrite(WRITE);
+    mockApi.onPut('/note').reply(({ data }) => [data.includes('failing') ? 500 : 200]);
+    return queue;
+  }
+
+  test('the write of another claim syncs', async () => {
+    const queue = await queueWritesOfTwoClaims();
+
+    await queue.flushAllWrites();
+
+    expect(queue.listWrites()).toMatchObject([{ claimId: 'failing-claim' }]);
+  });
+
+  test('the flush of another claim succeeds', async () => {
+    const queue = await queueWritesOfTwoClaims();
+
+    await expect(queue.flushWrites(WRITE.claimId)).resolves.toBeUndefined();
+  });
+});
+
 test('a closed queue sends nothing', async () => {
   const queue = await openQueue();
   await queue.submitWrite(WRITE);
   restoreConnection();
 
   queue.close();
-  await queue.flushWrites();
+  await queue.flushAllWrites();
 
   expect(listRequestBodies('PUT', '/note')).toEqual([]);
 });
