@@ -74,7 +74,6 @@ export function SessionProvider({ initialSession, children }: SessionProviderPro
 /** Returns a function that removes the interceptors. */
 function addInterceptors(apiUrl: string, token: string | undefined, onUnauthorized: () => void) {
   const { request, response } = httpClient.interceptors;
-  // A late 401 for an earlier session must not end the current one.
   let isCurrentSession = true;
   const requestInterceptorId = request.use(config => {
     config.baseURL = apiUrl;
@@ -82,12 +81,22 @@ function addInterceptors(apiUrl: string, token: string | undefined, onUnauthoriz
     config.headers.setAuthorization(token ? `Bearer ${token}` : false);
     return config;
   });
-  const responseInterceptorId = response.use(null, error => {
-    if (isCurrentSession && isAxiosError(error) && error.response?.status === 401) {
-      onUnauthorized();
-    }
-    throw error;
-  });
+  const responseInterceptorId = response.use(
+    result => {
+      // A sequence of requests, such as the pages of an upload, must not continue as the next user.
+      if (!isCurrentSession) {
+        throw new Error(`The session ended before the response arrived: url=${result.config.url}`);
+      }
+      return result;
+    },
+    error => {
+      // A late 401 for an earlier session must not end the current one.
+      if (isCurrentSession && isAxiosError(error) && error.response?.status === 401) {
+        onUnauthorized();
+      }
+      throw error;
+    },
+  );
   return () => {
     isCurrentSession = false;
     request.eject(requestInterceptorId);

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { deleteAccount, deleteSession, type User, type UserUpdate } from '../../../shared/api';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useAllQueuedWrites } from '../../../shared/offline';
-import { useServices } from '../../../shared/services';
 import { useAccountQuery, useSession, useUpdateAccountMutation } from '../../../shared/session';
 import { useSavedPriceCount } from '../../prices';
 
@@ -52,19 +51,12 @@ export function useSettingsScreen() {
 }
 
 function useSessionActions() {
-  const { notifications } = useServices();
   const { endSession } = useSession();
-
-  async function clearLocalData() {
-    await endSession();
-    await notifications.replaceScheduled([]);
-  }
-
   const signOut = useMutation({
     mutationFn: () => Promise.allSettled([deleteSession({ timeout: REVOCATION_TIMEOUT_MS })]),
-    onSuccess: clearLocalData,
+    onSuccess: endSession,
   });
-  const deletion = useMutation({ mutationFn: () => deleteAccount(), onSuccess: clearLocalData });
+  const deletion = useMutation({ mutationFn: () => deleteAccount(), onSuccess: endSession });
 
   return {
     isSigningOut: signOut.isPending,
