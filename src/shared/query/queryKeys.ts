@@ -43,3 +43,7 @@ export async function invalidateClaim(queryClient: QueryClient, claimId: string)
     queryClient.invalidateQueries({ queryKey: queryKeys.claims }),
   ]);
 }
+
+export function invalidateCounterPdfs(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[2] === 'pdf' });
+}

@@ -1,2 +1,2 @@
-export { useAccountQuery, useUpdateAccountMutation } from './accountQueries';
+export { useAccountMutation, useAccountQuery, useUpdateAccountMutation } from './accountQueries';
 export { SessionProvider, useSession } from './SessionProvider';

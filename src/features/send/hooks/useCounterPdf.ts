@@ -9,6 +9,9 @@ import { queryKeys } from '../../../shared/query';
 import { useServices, type FileSystem, type LocalFile } from '../../../shared/services';
 import { formatFileSize } from '../domain/fileSize';
 
+/** Limits how long a change from another phone is missed. This phone's writes invalidate the PDF. */
+const STALE_TIME_MS = 5 * 60 * 1000;
+
 /** Downloads the counter as it would be sent now. */
 export function useCounterPdf(claimId: string, language: Language) {
   const { t } = useTranslation('send');
@@ -19,6 +22,7 @@ export function useCounterPdf(claimId: string, language: Language) {
     // A visited tab stays mounted, and would download the PDF after each edit on another tab.
     enabled: useIsFocused(),
     refetchOnWindowFocus: false,
+    staleTime: STALE_TIME_MS,
   });
   const share = useMutation({ mutationFn: (file: LocalFile) => sharing.shareFile(file) });
   const pdf = pdfQuery.data;

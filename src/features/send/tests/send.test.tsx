@@ -11,6 +11,7 @@ import type { SendOverview } from '../../../shared/api';
 const CLAIM = buildOpenedClaim({ claim_number: '43-K812', carrier_name: 'Lone Prairie Mutual' });
 const CLAIM_PATH = `/claims/${CLAIM.id}`;
 const SEND_PATH = `${CLAIM_PATH}/send`;
+const PDF_PATH = `${CLAIM_PATH}/counter/pdf`;
 const SEND_LABEL = 'Send $4,644.50 counter';
 
 function stubOverview(overrides?: Partial<SendOverview>) {
@@ -35,7 +36,7 @@ function expectRequests(path: string, expectedBodies: object[]) {
 
 beforeEach(() => {
   stubResponse('POST', SEND_PATH, buildRevision({ state: 'sending' }));
-  mockApi.onGet(`${CLAIM_PATH}/counter/pdf`).reply(200, new Blob([' '.repeat(1_400_000)]), {
+  mockApi.onGet(PDF_PATH).reply(200, new Blob([' '.repeat(1_400_000)]), {
     'content-disposition': 'attachment; filename="Supplement 43-K812.pdf"',
     'page-count': '3',
   });
@@ -55,6 +56,47 @@ test('the full-screen preview shares the PDF', async () => {
   await pressButton('Share PDF');
 
   expect(sharing.shareFile.mock.calls).toMatchObject([[{ name: 'Supplement 43-K812.pdf' }]]);
+});
+
+test('returning to the tab does not download the PDF again', async () => {
+  await renderSendTab();
+  await screen.findByText(/^3 pages/);
+  await pressButton('Preview PDF');
+
+  await pressButton('Back');
+
+  await screen.findByText(/^3 pages/);
+  expect(listRequestBodies('GET', PDF_PATH)).toHaveLength(1);
+});
+
+test('the PDF is downloaded again after the company details change', async () => {
+  stubResponse('PATCH', '/account', buildUser({ company_name: 'Summit Roofing' }));
+  await renderSendTab({ is_company_missing: true });
+  await screen.findByText(/^3 pages/);
+  await pressButton('Add company details');
+
+  await typeInto('Company name', 'Summit Roofing');
+  await pressButton('Save');
+
+  await waitFor(() => expect(listRequestBodies('GET', PDF_PATH)).toHaveLength(2));
+});
+
+test('a send asks for the notification permission', async () => {
+  const { notifications } = await renderSendTab();
+
+  await pressButton(SEND_LABEL);
+
+  await waitFor(() => expect(notifications.requestPermission).toHaveBeenCalledTimes(1));
+});
+
+test('a failed send does not ask for the notification permission', async () => {
+  mockApi.onPost(SEND_PATH).networkError();
+  const { notifications } = await renderSendTab();
+
+  await pressButton(SEND_LABEL);
+
+  await screen.findByText('Needs connection');
+  expect(notifications.requestPermission).not.toHaveBeenCalled();
 });
 
 test('editing the recipient clears its source', async () => {
