@@ -2,8 +2,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 
 import { version } from '../../../package.json';
+import type { ClaimList } from '../api';
 import type { KeyValueStorage } from '../services';
-import { isPersistedKey } from './queryKeys';
+import { isPersistedKey, queryKeys } from './queryKeys';
 
 /**
  * Restores the stored queries, then stores each later result. Each query has its own entry,
@@ -33,6 +34,23 @@ export async function persistQueries(
     ) {
       // The lookup by key stores nothing once sign-out has cleared the client.
       persister.persistQueryByKey(event.query.queryKey, queryClient);
+    }
+  });
+  subscribeToClaimDeletions(queryClient, claimId =>
+    persister.removeQueries({ queryKey: queryKeys.claim(claimId) }),
+  );
+}
+
+/** Reports each claim that leaves the list, which covers a deletion on another phone too. */
+function subscribeToClaimDeletions(queryClient: QueryClient, listener: (claimId: string) => void) {
+  const getClaims = () => queryClient.getQueryData<ClaimList>(queryKeys.claims)?.claims;
+  let previousClaims = getClaims() ?? [];
+  queryClient.getQueryCache().subscribe(() => {
+    const claims = getClaims();
+    if (claims && claims !== previousClaims) {
+      const claimIds = new Set(claims.map(({ id }) => id));
+      previousClaims.filter(({ id }) => !claimIds.has(id)).forEach(({ id }) => listener(id));
+      previousClaims = claims;
     }
   });
 }
