@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHasNotificationPermission } from './notificationPermission';
 import { registerPushDevice } from '../../../shared/api';
 import { useAppNavigation } from '../../../shared/navigation';
-import { queryKeys } from '../../../shared/query';
+import { invalidateClaim, queryKeys } from '../../../shared/query';
 import { useServices } from '../../../shared/services';
 import { useClaimsQuery } from '../../claims';
 import { listNotifications } from '../domain/listNotifications';
@@ -50,8 +50,12 @@ function usePushRegistration(hasPermission: boolean) {
 function useNotificationTaps() {
   const { notifications } = useServices();
   const navigation = useAppNavigation();
-  const showClaim = useEffectEvent((claimId: string) =>
-    navigation.navigate('ClaimDetail', { claimId, screen: 'Timeline' }),
-  );
+  const queryClient = useQueryClient();
+  const showClaim = useEffectEvent((claimId: string) => {
+    // Nothing else refetches a claim that is already on screen.
+    invalidateClaim(queryClient, claimId);
+    // Without `pop`, a claim lower in the stack moves to the top, above its own viewer.
+    navigation.navigate('ClaimDetail', { claimId, screen: 'Timeline' }, { pop: true });
+  });
   useEffect(() => notifications.subscribeToTaps(claimId => showClaim(claimId)), [notifications]);
 }

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildOpenedClaim, stubClaims } from '../../../../test/builders/claim';
 import { createFakeServices } from '../../../../test/fakes/services';
 import { listRequestBodies, stubError } from '../../../../test/mockApi';
-import { renderApp } from '../../../../test/renderApp';
+import { renderApp, renderClaimTab } from '../../../../test/renderApp';
 
 const CLAIM = buildOpenedClaim({ status: 'sent', next_reminder_at: '2100-01-01T00:00:00.5Z' });
 
@@ -51,6 +51,27 @@ test('tapping a notification opens the timeline of its claim', async () => {
   await act(() => services.tapNotification(CLAIM.id));
 
   expect(await screen.findByRole('tab', { name: 'Timeline' })).toBeSelected();
+});
+
+test('the tap that launched the app opens the timeline of its claim', async () => {
+  const services = createFakeServices();
+  services.notifications.subscribeToTaps.mockImplementationOnce(listener => {
+    listener(CLAIM.id);
+    return jest.fn();
+  });
+
+  await renderApp(services);
+
+  expect(await screen.findByRole('tab', { name: 'Timeline' })).toBeSelected();
+});
+
+test('a tap refetches a claim that is already on screen', async () => {
+  const services = await renderClaimTab(CLAIM, 'Timeline');
+  stubClaims([{ ...CLAIM, claim_number: '43-K812' }]);
+
+  await act(() => services.tapNotification(CLAIM.id));
+
+  expect(await screen.findByText('43-K812')).toBeOnTheScreen();
 });
 
 test('the end of a session cancels its scheduled notifications', async () => {

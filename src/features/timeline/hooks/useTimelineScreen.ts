@@ -1,18 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { useMarkRepliesRead } from './useMarkRepliesRead';
 import {
   getCollection,
   getComparison,
   listTimelineEvents,
-  markRepliesRead,
   type ReceivedMail,
   type TimelineEvent,
 } from '../../../shared/api';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useAppNavigation } from '../../../shared/navigation';
-import { invalidateClaim, queryKeys, useClaimMutation } from '../../../shared/query';
+import { invalidateClaim, queryKeys } from '../../../shared/query';
 import { useCurrentClaim } from '../../claims';
 import { useDocumentsQuery } from '../../documents';
 
@@ -39,17 +38,7 @@ export function useTimelineScreen() {
   });
   // It polls while a revised estimate is being read, and then refreshes the comparison.
   const documentsQuery = useDocumentsQuery(claim.id);
-
-  // A failure only leaves the "New reply" badge, so it is not reported.
-  const { mutate: markRead } = useClaimMutation(claim.id, () => markRepliesRead(claim.id), {
-    hasInlineError: true,
-  });
-  const isUnreadReplyVisible = useIsFocused() && claim.has_unread_reply && eventsQuery.isSuccess;
-  useEffect(() => {
-    if (isUnreadReplyVisible) {
-      markRead();
-    }
-  }, [isUnreadReplyVisible, markRead]);
+  useMarkRepliesRead(claim, eventsQuery);
 
   const showFiles = (title: string, fileIds: string[]) => {
     setSelectedMail(null);

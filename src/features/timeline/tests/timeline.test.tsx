@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildOpenedClaim } from '../../../../test/builders/claim';
-import { listRequestBodies, stubResponse } from '../../../../test/mockApi';
+import { listRequestBodies, mockApi, stubResponse } from '../../../../test/mockApi';
 import { pressButton, renderClaimTab, typeInto } from '../../../../test/renderApp';
 import type { Collection, Comparison, FollowupDraft, TimelineEvent } from '../../../shared/api';
 
@@ -58,6 +58,19 @@ test('viewing the timeline marks a new reply as read', async () => {
   await renderClaimTab({ ...CLAIM, has_unread_reply: true }, 'Timeline');
 
   await waitFor(() => expect(listRequestBodies('POST', `${PATH}/timeline/read`)).toHaveLength(1));
+});
+
+test('a reply stays unread while only the stored timeline is shown', async () => {
+  const services = await renderClaimTab(CLAIM, 'Timeline');
+  await screen.findByText('Insurer replied');
+  await screen.unmount();
+  mockApi.onGet(`${PATH}/timeline`).reply(() => new Promise(() => {}));
+  const repliedClaim = { ...CLAIM, has_unread_reply: true, claim_number: '43-K812' };
+
+  await renderClaimTab(repliedClaim, 'Timeline', services);
+
+  await screen.findByText(repliedClaim.claim_number);
+  expect(listRequestBodies('POST', `${PATH}/timeline/read`)).toEqual([]);
 });
 
 test('a partly approved line shows the granted and the sent quantity', async () => {
