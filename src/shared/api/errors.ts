@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { HttpStatusCode, isAxiosError } from 'axios';
 import { t } from 'i18next';
 
 import type { ErrorBody } from './generated/client';
@@ -10,7 +10,9 @@ export function isConnectionError(error: unknown): boolean {
 /** Whether the server refused the request itself, so that sending it again cannot succeed. */
 export function isRefusal(error: unknown): boolean {
   const code = getErrorCode(error);
-  return code !== undefined && code !== 'unauthorized' && code !== 'internal';
+  const isRateLimited =
+    isAxiosError(error) && error.response?.status === HttpStatusCode.TooManyRequests;
+  return code !== undefined && code !== 'unauthorized' && code !== 'internal' && !isRateLimited;
 }
 
 export function getErrorCode(error: unknown): string | undefined {

@@ -133,6 +133,15 @@ test('a server outage after payment shows the purchase as pending', async () => 
   expect(await screen.findByText('Confirming your payment')).toBeOnTheScreen();
 });
 
+test('a rate limit after payment shows the purchase as pending', async () => {
+  stubError('POST', '/purchases', 429, { code: 'too_many_pending_purchases', message: 'Wait.' });
+  await renderCredits();
+
+  await pressButton(BUY_LABEL);
+
+  expect(await screen.findByText('Confirming your payment')).toBeOnTheScreen();
+});
+
 test('a connection failure after payment keeps the purchase', async () => {
   mockApi.onPost('/purchases').networkError();
   const { billing } = await renderCredits();
