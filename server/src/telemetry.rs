@@ -32,7 +32,7 @@ pub async fn log_requests(
     tracing::info!(
         parent: &span,
         status = response.status().as_u16(),
-        elapsed_ms = start_time.elapsed().as_millis(),
+        elapsed_ms = start_time.elapsed().as_millis() as u64,
         "request completed",
     );
     Ok(response)

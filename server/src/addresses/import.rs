@@ -4,7 +4,8 @@ use std::fs::File;
 use std::io::Read;
 use std::path::Path;
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
+use csv::StringRecord;
 use flate2::read::GzDecoder;
 use serde::Deserialize;
 use sqlx::PgPool;
@@ -70,23 +71,49 @@ async fn import_addresses(
     input: impl Read,
     report_progress: impl Fn(ImportProgress),
 ) -> anyhow::Result<()> {
-    let mut reader = csv::ReaderBuilder::new().trim(csv::Trim::All).from_reader(input);
-    let headers = reader.headers()?.iter().map(str::to_uppercase).collect();
-    reader.set_headers(headers);
-    let mut rows = reader.into_deserialize::<AddressRow>().peekable();
+    let mut reader =
+        csv::ReaderBuilder::new().trim(csv::Trim::All).flexible(true).from_reader(input);
+    let headers: StringRecord = reader.headers()?.iter().map(str::to_uppercase).collect();
+    let is_blank = |record: &StringRecord| record.iter().all(str::is_empty);
+    let mut records =
+        reader.into_records().filter(|record| !record.as_ref().is_ok_and(is_blank)).peekable();
+    ensure!(records.peek().is_some(), "the file has no data rows");
 
     let mut progress = ImportProgress::default();
     let mut transaction = pool.begin().await?;
-    while rows.peek().is_some() {
+    while records.peek().is_some() {
         let mut batch = AddressBatch::default();
-        for row in rows.by_ref().take(BATCH_ROW_COUNT) {
-            add_row(&mut batch, &row?);
+        for record in records.by_ref().take(BATCH_ROW_COUNT) {
+            add_row(&mut batch, &parse_row(&record?, &headers)?);
             progress.read_count += 1;
         }
         progress.added_count += queries::insert_address_points(&mut *transaction, &batch).await?;
         report_progress(progress);
     }
     Ok(transaction.commit().await?)
+}
+
+fn parse_row(record: &StringRecord, headers: &StringRecord) -> anyhow::Result<AddressRow> {
+    let line_number = record.position().map_or(0, csv::Position::line);
+    ensure!(
+        record.len() == headers.len(),
+        "line {line_number} has {} fields, expected {}",
+        record.len(),
+        headers.len()
+    );
+    let mut row: AddressRow = record.deserialize(Some(headers))?;
+    let (lat, lon) = (row.lat.unwrap_or_default(), row.lon.unwrap_or_default());
+    ensure!(
+        lat.abs() <= 90.0 && lon.abs() <= 180.0,
+        "line {line_number} has LAT={lat}, LON={lon}, which is not a location"
+    );
+
+    // A tool that treats these columns as numbers writes `7030.0` for `07030`.
+    row.number = row.number.trim_end_matches(".0").to_owned();
+    if let Ok(zip) = row.postcode.trim_end_matches(".0").replace(',', "").parse::<u32>() {
+        row.postcode = format!("{zip:05}");
+    }
+    Ok(row)
 }
 
 fn add_row(batch: &mut AddressBatch, row: &AddressRow) {

@@ -84,6 +84,36 @@ async fn repeated_import_adds_no_duplicates(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn import_restores_numbers_that_a_spreadsheet_reformatted(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    app.import_addresses(&format!("{COUNTY_CSV}-74.03,40.74,9.0,Oriole St,,Hoboken,,NJ,7030.0,,"))
+        .await
+        .unwrap();
+
+    assert_eq!(
+        app.suggest_addresses("9 oriole").await[0]["address"],
+        "9 Oriole St, Hoboken, NJ 07030"
+    );
+}
+
+#[sqlx::test]
+async fn import_skips_a_line_of_spaces(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    assert!(app.import_addresses(&format!("{COUNTY_CSV}  \n")).await.is_ok());
+}
+
+#[sqlx::test]
+async fn import_names_the_line_with_swapped_coordinates(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    let error = app.import_addresses(&COUNTY_CSV.replace("LON,LAT", "LAT,LON")).await.unwrap_err();
+
+    assert!(format!("{error:#}").contains("line 2 has LAT=-96.47"), "{error:#}");
+}
+
+#[sqlx::test]
 async fn import_names_a_missing_column(pool: PgPool) {
     let app = TestApp::new(pool).await;
 
