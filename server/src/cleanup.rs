@@ -33,7 +33,7 @@ pub async fn delete_expired_data(state: &AppState) -> anyhow::Result<()> {
     let mut transaction = state.pool.begin().await?;
     let file_ids =
         files::list_unattached_file_ids(&mut *transaction, now - UNATTACHED_FILE_LIFETIME).await?;
-    files::delete_files(state, &mut transaction, file_ids).await?;
+    files::delete_unattached_files(state, &mut transaction, &file_ids).await?;
     inbound_mail::delete_postmaster_mail(&mut *transaction, now - POSTMASTER_MAIL_LIFETIME).await?;
     Ok(transaction.commit().await?)
 }

@@ -1,3 +1,5 @@
+error-baseline_missing = Add the carrier’s estimate in Documents before you send.
+error-baseline_unconfirmed = The lines we read don’t add up to the estimate’s total. Check them in Documents before you send.
 error-claim_send_limit = This claim has reached its daily email limit. Try again tomorrow, or share the PDF yourself and mark it as sent.
 error-closed_claim_not_sendable = This claim is closed. Reopen it from the Timeline to send.
 error-company_details_missing = Add your company name first. The adjuster needs to know who sent this.

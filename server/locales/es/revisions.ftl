@@ -1,3 +1,5 @@
+error-baseline_missing = Agregue el estimado de la aseguradora en Documentos antes de enviar.
+error-baseline_unconfirmed = Las partidas que leímos no cuadran con el total del estimado. Revíselas en Documentos antes de enviar.
 error-claim_send_limit = Este reclamo llegó a su límite diario de correos. Intente mañana, o comparta usted el PDF y márquelo como enviado.
 error-closed_claim_not_sendable = Este reclamo está cerrado. Reábralo desde el Historial para enviar.
 error-company_details_missing = Primero agregue el nombre de su empresa. El ajustador necesita saber quién lo envía.

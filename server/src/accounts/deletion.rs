@@ -13,8 +13,9 @@ pub async fn delete_account(state: &AppState, user_id: Uuid) -> ApiResult<()> {
     // while it holds a claim's lock.
     queries::delete_claims(&mut *transaction, user_id).await?;
     queries::lock_user_exclusively(&mut transaction, user_id).await?;
+    queries::update_logo(&mut *transaction, user_id, None).await?;
     let file_ids = queries::list_file_ids(&mut *transaction, user_id).await?;
-    files::delete_files(state, &mut transaction, file_ids).await?;
+    files::delete_unattached_files(state, &mut transaction, &file_ids).await?;
     credits::delete_unpaid_purchases(&mut *transaction, user_id).await?;
     queries::delete_sign_in_codes(&mut *transaction, &user.email).await?;
     queries::delete_user(&mut *transaction, user_id).await?;

@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::{User, queries};
 use crate::error::{ApiError, ApiResult};
 use crate::files::{self, FileType};
-use crate::photos::{decode_upright_image, is_image_in_use};
+use crate::photos::{decode_upright_image, store_converted_copy};
 use crate::state::AppState;
 
 const MAX_SIDE_PIXELS: u32 = 600;
@@ -20,14 +20,8 @@ pub async fn set_logo(state: &AppState, user_id: Uuid, upload_id: Uuid) -> ApiRe
     if upload.file_type == FileType::Pdf {
         return Err(ApiError::UnsupportedMediaType("logo_not_image"));
     }
-    let content = files::read_file(state, upload_id).await?;
-    let png = tokio::task::spawn_blocking(move || encode_logo(&content))
-        .await
-        .context("logo encoding task failed")??;
-    let logo = files::store_file(state, user_id, None, png).await?;
-    let is_upload_in_use = is_image_in_use(&state.pool, upload_id).await?;
-    let obsolete_file_ids = if is_upload_in_use { Vec::new() } else { vec![upload_id] };
-    replace_logo(state, user_id, Some(logo.id), obsolete_file_ids).await
+    let logo_file_id = store_converted_copy(state, user_id, &upload, encode_logo).await?;
+    replace_logo(state, user_id, Some(logo_file_id), vec![upload_id]).await
 }
 
 pub async fn delete_logo(state: &AppState, user_id: Uuid) -> ApiResult<User> {
@@ -52,8 +46,8 @@ async fn replace_logo(
     let mut user = queries::lock_user(&mut transaction, user_id).await?;
     obsolete_file_ids.extend(user.logo_file_id);
     user.logo_file_id = logo_file_id;
-    queries::update_logo(&mut *transaction, &user).await?;
-    files::delete_files(state, &mut transaction, obsolete_file_ids).await?;
+    queries::update_logo(&mut *transaction, user_id, logo_file_id).await?;
+    files::delete_unattached_files(state, &mut transaction, &obsolete_file_ids).await?;
     transaction.commit().await?;
     Ok(user)
 }

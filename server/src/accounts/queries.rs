@@ -74,8 +74,12 @@ pub async fn is_user_registered(executor: impl PgExecutor<'_>, user_id: Uuid) ->
         .await
 }
 
-pub async fn update_logo(executor: impl PgExecutor<'_>, user: &User) -> Result<()> {
-    query!("update users set logo_file_id = $2 where id = $1", user.id, user.logo_file_id)
+pub async fn update_logo(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    file_id: Option<Uuid>,
+) -> Result<()> {
+    query!("update users set logo_file_id = $2 where id = $1", user_id, file_id)
         .execute(executor)
         .await?;
     Ok(())

@@ -6,10 +6,10 @@ use sqlx::PgConnection;
 use supplement::Rule;
 use utoipa::ToSchema;
 
-use super::{ClaimDocuments, queries};
+use super::queries;
 use crate::claims::{Claim, ClaimStatus};
 use crate::counters::{self, CounterLine};
-use crate::documents;
+use crate::documents::{self, CheckedEstimate};
 use crate::error::ApiResult;
 
 /// Covers the included lines only.
@@ -50,15 +50,13 @@ pub async fn summarize_findings(
 ) -> ApiResult<Findings> {
     let lines = counters::list_lines(connection, claim.id).await?;
     let totals = counters::calculate_totals(&lines);
-    let estimate = ClaimDocuments::load(connection, claim).await?.estimate;
+    let baseline = load_checked_baseline(connection, claim).await?;
     Ok(Findings {
         finding_count: totals.included_count,
         categories: count_categories(&lines),
         recoverable_total: totals.recoverable_total,
-        carrier_total: estimate.and_then(|estimate| {
-            estimate.summary.replacement_cost_value.or(estimate.summary.line_item_total)
-        }),
-        blocker: find_blocker(connection, claim).await?,
+        blocker: classify_blocker(connection, claim, baseline.as_ref()).await?,
+        carrier_total: baseline.and_then(|checked| checked.estimate.summary.replacement_cost_value),
     })
 }
 
@@ -66,17 +64,35 @@ pub async fn find_blocker(
     connection: &mut PgConnection,
     claim: &Claim,
 ) -> ApiResult<Option<AnalysisBlocker>> {
+    let baseline = load_checked_baseline(connection, claim).await?;
+    classify_blocker(connection, claim, baseline.as_ref()).await
+}
+
+async fn load_checked_baseline(
+    connection: &mut PgConnection,
+    claim: &Claim,
+) -> sqlx::Result<Option<CheckedEstimate>> {
+    match claim.baseline_document_id {
+        Some(document_id) => documents::load_checked_estimate(connection, document_id).await,
+        None => Ok(None),
+    }
+}
+
+async fn classify_blocker(
+    connection: &mut PgConnection,
+    claim: &Claim,
+    baseline: Option<&CheckedEstimate>,
+) -> ApiResult<Option<AnalysisBlocker>> {
     use AnalysisBlocker::*;
 
-    let Some(document_id) = claim.baseline_document_id else {
+    let Some(baseline) = baseline else {
         let is_pending = queries::has_pending_document(connection, claim.id).await?;
         return Ok(Some(if is_pending { EstimatePending } else { EstimateMissing }));
     };
     if claim.status == ClaimStatus::Draft {
         return Ok(Some(RoofProfileMissing));
     }
-    let is_trusted = documents::are_lines_trusted(connection, document_id).await?;
-    Ok((!is_trusted).then_some(LinesUnconfirmed))
+    Ok((!baseline.is_trusted).then_some(LinesUnconfirmed))
 }
 
 fn count_categories(lines: &[CounterLine]) -> Vec<FindingCategory> {

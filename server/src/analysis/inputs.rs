@@ -19,11 +19,10 @@ pub struct ClaimDocuments {
 
 impl ClaimDocuments {
     pub async fn load(connection: &mut PgConnection, claim: &Claim) -> ApiResult<Self> {
-        let estimate = match claim.baseline_document_id {
-            Some(document_id) => documents::load_estimate(connection, document_id).await?,
-            None => None,
-        };
-        Ok(Self { estimate, report: documents::load_latest_report(connection, claim.id).await? })
+        Ok(Self {
+            estimate: documents::load_baseline(connection, claim.baseline_document_id).await?,
+            report: documents::find_latest_report(connection, claim.id).await?,
+        })
     }
 }
 

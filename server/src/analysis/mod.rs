@@ -9,4 +9,4 @@ mod service;
 pub use findings::{AnalysisBlocker, find_blocker};
 pub use inputs::ClaimDocuments;
 pub use routes::configure;
-pub use service::analyze_claim;
+pub use service::{analyze_claim, analyze_documents};

@@ -2,7 +2,7 @@ use sqlx::PgConnection;
 use supplement::{AnalysisInput, find_omissions};
 
 use super::inputs::{ClaimDocuments, is_florida_address};
-use crate::claims::{self, Claim, ClaimEvent};
+use crate::claims::{self, Claim, ClaimEvent, ClaimStatus};
 use crate::error::ApiResult;
 use crate::state::AppState;
 use crate::{counters, prices, roof_profiles};
@@ -15,6 +15,16 @@ pub async fn analyze_claim(
     claim: &mut Claim,
 ) -> ApiResult<()> {
     let documents = ClaimDocuments::load(transaction, claim).await?;
+    analyze_documents(state, transaction, claim, &documents).await
+}
+
+/// Like [`analyze_claim`], for a caller that has loaded the claim's `documents`.
+pub async fn analyze_documents(
+    state: &AppState,
+    transaction: &mut PgConnection,
+    claim: &mut Claim,
+    documents: &ClaimDocuments,
+) -> ApiResult<()> {
     let Some(estimate) = &documents.estimate else {
         return clear_analysis(state, transaction, claim).await;
     };
@@ -22,8 +32,6 @@ pub async fn analyze_claim(
         return Ok(());
     };
 
-    let now = state.clock.now();
-    claims::transition_claim(transaction, claim, ClaimEvent::StartAnalysis, now).await?;
     let findings = find_omissions(&AnalysisInput {
         estimate,
         profile: &profile,
@@ -32,7 +40,13 @@ pub async fn analyze_claim(
         state_code: is_florida_address(&claim.address).then_some("FL"),
     })?;
     counters::store_findings(transaction, claim, findings).await?;
-    claims::transition_claim(transaction, claim, ClaimEvent::FinishAnalysis, now).await
+    // Any other status is the same after an analysis as before it.
+    if claim.status == ClaimStatus::Draft {
+        let now = state.clock.now();
+        claims::transition_claim(transaction, claim, ClaimEvent::StartAnalysis, now).await?;
+        claims::transition_claim(transaction, claim, ClaimEvent::FinishAnalysis, now).await?;
+    }
+    Ok(())
 }
 
 /// An opened claim keeps the lines that the contractor paid for.

@@ -2,6 +2,7 @@ use actix_web::dev::Payload;
 use actix_web::http::header::AUTHORIZATION;
 use actix_web::{FromRequest, HttpRequest};
 use futures_util::future::LocalBoxFuture;
+use sqlx::PgExecutor;
 use supplement::Language;
 use uuid::Uuid;
 
@@ -24,13 +25,18 @@ impl FromRequest for AuthenticatedUser {
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         let request = request.clone();
         Box::pin(async move {
-            let token = get_bearer_token(&request).ok_or(ApiError::Unauthorized)?;
             let pool = &get_request_state(&request).pool;
-            queries::find_session_user(pool, &hash_token(token))
-                .await?
-                .ok_or(ApiError::Unauthorized)
+            authenticate_request(pool, &request).await
         })
     }
+}
+
+pub async fn authenticate_request(
+    executor: impl PgExecutor<'_>,
+    request: &HttpRequest,
+) -> ApiResult<AuthenticatedUser> {
+    let token = get_bearer_token(request).ok_or(ApiError::Unauthorized)?;
+    queries::find_session_user(executor, &hash_token(token)).await?.ok_or(ApiError::Unauthorized)
 }
 
 fn get_bearer_token(request: &HttpRequest) -> Option<&str> {

@@ -3,11 +3,12 @@ use actix_web::web::Path;
 use actix_web::{FromRequest, HttpRequest};
 use futures_util::future::LocalBoxFuture;
 use serde::Deserialize;
+use sqlx::PgConnection;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::{Claim, queries};
-use crate::auth::AuthenticatedUser;
+use crate::auth::{AuthenticatedUser, authenticate_request};
 use crate::error::{ApiError, ApiResult};
 use crate::http::get_request_state;
 
@@ -38,14 +39,8 @@ impl FromRequest for OwnedClaim {
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         let request = request.clone();
         Box::pin(async move {
-            let user = AuthenticatedUser::extract(&request).await?;
-            let path =
-                Path::<ClaimPath>::extract(&request).await.map_err(|_| ApiError::NotFound)?;
-            let claim = queries::find_claim(&get_request_state(&request).pool, path.claim_id)
-                .await?
-                .filter(|claim| claim.user_id == user.id)
-                .ok_or(ApiError::NotFound)?;
-            Ok(Self { user, claim })
+            let mut connection = get_request_state(&request).pool.acquire().await?;
+            load_owned_claim(&mut connection, &request).await
         })
     }
 }
@@ -57,11 +52,25 @@ impl FromRequest for OpenedClaim {
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         let request = request.clone();
         Box::pin(async move {
-            let OwnedClaim { user, claim } = OwnedClaim::extract(&request).await?;
-            if !queries::is_claim_opened(&get_request_state(&request).pool, claim.id).await? {
+            let mut connection = get_request_state(&request).pool.acquire().await?;
+            let OwnedClaim { user, claim } = load_owned_claim(&mut connection, &request).await?;
+            if !queries::is_claim_opened(&mut *connection, claim.id).await? {
                 return Err(ApiError::PaymentRequired("claim_not_opened"));
             }
             Ok(Self { user, claim })
         })
     }
+}
+
+async fn load_owned_claim(
+    connection: &mut PgConnection,
+    request: &HttpRequest,
+) -> ApiResult<OwnedClaim> {
+    let user = authenticate_request(&mut *connection, request).await?;
+    let path = Path::<ClaimPath>::extract(request).await.map_err(|_| ApiError::NotFound)?;
+    let claim = queries::find_claim(connection, path.claim_id)
+        .await?
+        .filter(|claim| claim.user_id == user.id)
+        .ok_or(ApiError::NotFound)?;
+    Ok(OwnedClaim { user, claim })
 }

@@ -69,10 +69,17 @@ pub struct Claim {
 }
 
 impl Claim {
-    /// Closing a claim does not undo its approval.
     pub fn is_approved(&self) -> bool {
-        let is_closed = self.status == ClaimStatus::Closed;
-        ClaimStatus::Approved == if is_closed { self.previous_status } else { self.status }
+        self.get_status_before_closing() == ClaimStatus::Approved
+    }
+
+    pub fn is_denied(&self) -> bool {
+        self.get_status_before_closing() == ClaimStatus::Denied
+    }
+
+    /// Closing a claim does not undo its outcome.
+    fn get_status_before_closing(&self) -> ClaimStatus {
+        if self.status == ClaimStatus::Closed { self.previous_status } else { self.status }
     }
 
     fn get_outstanding_total(&self) -> Decimal {

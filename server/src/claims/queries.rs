@@ -55,11 +55,16 @@ pub async fn has_roof_profile(executor: impl PgExecutor<'_>, claim_id: Uuid) -> 
 }
 
 pub async fn list_claims(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<Vec<Claim>> {
-    query_as!(Claim, "select * from claims where user_id = $1
-         order by (has_unread_reply or has_due_followup or next_collection_reminder_at is not null) desc,
-                  created_at desc", user_id)
-        .fetch_all(executor)
-        .await
+    query_as!(
+        Claim,
+        "select * from claims where user_id = $1
+         order by (has_unread_reply or has_due_followup
+                   or next_collection_reminder_at is not null) desc,
+                  created_at desc",
+        user_id,
+    )
+    .fetch_all(executor)
+    .await
 }
 
 pub async fn update_details(executor: impl PgExecutor<'_>, claim: &Claim) -> Result<()> {

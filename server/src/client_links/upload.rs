@@ -5,7 +5,7 @@ use super::service::find_usable_link;
 use crate::claims::lock_claim;
 use crate::documents::{DocumentSource, receive_document};
 use crate::error::{ApiError, ApiResult};
-use crate::files::{StoredFile, delete_files, store_upload};
+use crate::files::{StoredFile, delete_unattached_files, store_upload};
 use crate::state::AppState;
 
 /// The limit of one set of photos: 40 pages at 5 MB.
@@ -32,9 +32,9 @@ pub async fn receive_upload(
     }
     .await;
     if result.is_err() {
-        let file_ids = files.iter().map(|file| file.id).collect();
+        let file_ids: Vec<_> = files.iter().map(|file| file.id).collect();
         let mut transaction = state.pool.begin().await?;
-        delete_files(state, &mut transaction, file_ids).await?;
+        delete_unattached_files(state, &mut transaction, &file_ids).await?;
         transaction.commit().await?;
     }
     result

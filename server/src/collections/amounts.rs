@@ -5,8 +5,9 @@ use sqlx::{PgConnection, Result};
 use supplement::{LocalizedText, sum_amounts};
 use utoipa::ToSchema;
 
-use crate::claims::{Claim, ClaimStatus};
+use crate::claims::Claim;
 use crate::comparisons::{self, ComparedLine, SentCounter};
+use crate::documents;
 
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
 pub struct Collection {
@@ -34,11 +35,12 @@ enum CollectionItemKind {
 pub async fn build_collection(connection: &mut PgConnection, claim: &Claim) -> Result<Collection> {
     let counters = comparisons::list_sent_counters(connection, claim.id).await?;
     let estimate = comparisons::load_latest_estimate(connection, claim).await?.unwrap_or_default();
-    let mut items: Vec<_> = counters
-        .iter()
-        .rev()
-        .flat_map(|counter| list_supplement_items(claim, counter, &estimate))
-        .collect();
+    let mut items = Vec::new();
+    for counter in counters.iter().rev() {
+        let baseline_id = counter.revision.baseline_document_id;
+        let baseline = documents::load_baseline(connection, baseline_id).await?.unwrap_or_default();
+        items.extend(list_supplement_items(claim, counter, &baseline, &estimate));
+    }
     items.extend(list_estimate_items(&estimate));
     items.retain(|item| item.amount > Decimal::ZERO);
     Ok(Collection { total: sum_amounts(items.iter().map(|item| item.amount)), items })
@@ -47,18 +49,21 @@ pub async fn build_collection(connection: &mut PgConnection, claim: &Claim) -> R
 fn list_supplement_items(
     claim: &Claim,
     counter: &SentCounter,
+    baseline: &Estimate,
     estimate: &Estimate,
 ) -> Vec<CollectionItem> {
     counter
         .lines
         .iter()
-        .filter(|line| line.payable_on_completion && !is_granted_as_deferred_line(line, estimate))
+        .filter(|line| {
+            line.payable_on_completion && !is_granted_as_deferred_line(line, baseline, estimate)
+        })
         .map(|line| CollectionItem {
             kind: CollectionItemKind::SupplementLine,
             description: Some(line.description.clone()),
             amount: match line.grant {
                 Some(grant) => grant.amount,
-                None if claim.status == ClaimStatus::Denied => Decimal::ZERO,
+                None if claim.is_denied() => Decimal::ZERO,
                 None => line.total,
             },
         })
@@ -66,10 +71,18 @@ fn list_supplement_items(
 }
 
 /// Such a line is listed once, as the carrier's.
-fn is_granted_as_deferred_line(line: &ComparedLine, estimate: &Estimate) -> bool {
+fn is_granted_as_deferred_line(
+    line: &ComparedLine,
+    baseline: &Estimate,
+    estimate: &Estimate,
+) -> bool {
     let sent_line = line.to_sent_line();
-    line.grant.is_some()
-        && list_deferred_lines(estimate).any(|deferred| sent_line.is_same_item(deferred))
+    let sum_deferred = |estimate: &Estimate| {
+        let same_item_lines =
+            list_deferred_lines(estimate).filter(|deferred| sent_line.is_same_item(deferred));
+        sum_amounts(same_item_lines.filter_map(|deferred| deferred.total))
+    };
+    line.grant.is_some() && sum_deferred(estimate) > sum_deferred(baseline)
 }
 
 fn list_estimate_items(estimate: &Estimate) -> impl Iterator<Item = CollectionItem> {

@@ -7,3 +7,4 @@ mod service;
 
 pub use amounts::{Collection, build_collection};
 pub use routes::configure;
+pub use service::refresh_collection;

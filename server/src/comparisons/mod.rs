@@ -1,13 +1,14 @@
 //! What the carrier granted of each sent counter, and the next supplement for the rest.
 
 mod model;
+mod next_supplement;
 mod queries;
 mod recovery;
+mod revised_estimate;
 mod routes;
 mod service;
 
 pub use model::ComparedLine;
-pub use recovery::{
-    SentCounter, has_granted_lines, list_sent_counters, load_latest_estimate, refresh_recovery,
-};
+pub use recovery::{SentCounter, check_nothing_granted, list_sent_counters, refresh_recovery};
+pub use revised_estimate::load_latest_estimate;
 pub use routes::configure;

@@ -94,28 +94,43 @@ pub async fn mark_superseded(executor: impl PgExecutor<'_>, revision_id: Uuid) -
 
 pub async fn update_claim_totals(executor: impl PgExecutor<'_>, claim: &Claim) -> Result<()> {
     query!(
-        "update claims set ungranted_total = $2, approved_total = $3, collectible_total = $4
-         where id = $1",
+        "update claims set ungranted_total = $2, approved_total = $3 where id = $1",
         claim.id,
         claim.ungranted_total,
         claim.approved_total,
-        claim.collectible_total,
     )
     .execute(executor)
     .await?;
     Ok(())
 }
 
-/// Returns the documents that arrived after `revision` was sent, newest first.
+/// Returns the documents that arrived after `revision` was sent, newest first. Omits those with
+/// the bytes of a baseline, whose corrected lines no longer equal those of its copy.
 pub async fn list_later_document_ids(
     executor: impl PgExecutor<'_>,
     revision: &Revision,
 ) -> Result<Vec<Uuid>> {
     query_scalar!(
-        "select id from documents where claim_id = $1 and received_at > $2
+        "select id from documents
+         where claim_id = $1 and received_at > $2 and sha256 not in (
+             select sha256 from counter_revisions revisions
+             join documents baselines on baselines.id = baseline_document_id
+             where revisions.claim_id = $1 and state = 'sent'
+         )
          order by received_at desc",
         revision.claim_id,
         revision.sent_at,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Returns the estimates that the claim's sent counters rest on.
+pub async fn list_baseline_ids(executor: impl PgExecutor<'_>, claim_id: Uuid) -> Result<Vec<Uuid>> {
+    query_scalar!(
+        r#"select distinct baseline_document_id as "id!" from counter_revisions
+           where claim_id = $1 and state = 'sent' and baseline_document_id is not null"#,
+        claim_id,
     )
     .fetch_all(executor)
     .await

@@ -1,28 +1,23 @@
 //! Keeps a claim's grants and recovery totals in step with its documents, sends and status.
 
-use estimate::Estimate;
 use rust_decimal::Decimal;
 use sqlx::{PgConnection, Result};
-use supplement::{compare_estimates, sum_amounts};
+use supplement::{SentLine, compare_estimates, sum_amounts};
+use time::OffsetDateTime;
 use uuid::Uuid;
 
+use super::revised_estimate::find_revised_estimate;
 use super::{ComparedLine, queries};
 use crate::claims::Claim;
+use crate::collections;
+use crate::error::{ApiError, ApiResult};
 use crate::revisions::{self, Revision, RevisionState};
-use crate::{collections, documents};
 
 pub struct SentCounter {
     pub revision: Revision,
     pub lines: Vec<ComparedLine>,
     /// Whether its ungranted lines were carried into the next supplement.
     pub is_superseded: bool,
-}
-
-pub struct RevisedEstimate {
-    pub document_id: Uuid,
-    pub is_trusted: bool,
-    estimate: Estimate,
-    baseline: Estimate,
 }
 
 impl SentCounter {
@@ -33,6 +28,12 @@ impl SentCounter {
             None if claim.is_approved() && !self.is_superseded => line.total,
             None => Decimal::ZERO,
         }))
+    }
+
+    fn list_granted_lines(&self) -> impl Iterator<Item = SentLine> {
+        self.lines.iter().filter_map(|line| {
+            Some(SentLine { quantity: line.grant?.quantity, ..line.to_sent_line() })
+        })
     }
 
     fn sum_ungranted(&self) -> Decimal {
@@ -65,85 +66,63 @@ pub async fn find_latest_counter(
     Ok(list_sent_counters(connection, claim_id).await?.into_iter().next())
 }
 
-/// Whether sending the counter as it is would ask again for what the carrier has granted.
-pub async fn has_granted_lines(connection: &mut PgConnection, claim: &Claim) -> Result<bool> {
+/// Fails if sending the counter as it is could ask again for what the carrier has granted.
+pub async fn check_nothing_granted(connection: &mut PgConnection, claim: &Claim) -> ApiResult<()> {
     let counter = find_latest_counter(connection, claim.id).await?;
-    Ok(counter
-        .is_some_and(|counter| !counter.is_superseded && !counter.sum_granted(claim).is_zero()))
+    let Some(counter) = counter.filter(|counter| !counter.is_superseded) else { return Ok(()) };
+    if !counter.sum_granted(claim).is_zero() {
+        return Err(ApiError::Conflict("counter_has_granted_lines"));
+    }
+    let revised = find_revised_estimate(connection, &counter.revision).await?;
+    if revised.is_some_and(|revised| !revised.is_trusted) {
+        return Err(ApiError::Conflict("revised_lines_unconfirmed"));
+    }
+    Ok(())
 }
 
 /// Follows every change to the documents, sends, grants or status of `claim`, which `transaction`
 /// has locked.
-pub async fn refresh_recovery(transaction: &mut PgConnection, claim: &mut Claim) -> Result<()> {
-    let latest_counter = find_latest_counter(transaction, claim.id).await?;
-    if let Some(counter) = latest_counter.filter(|counter| !counter.is_superseded) {
-        store_computed_grants(transaction, &counter).await?;
-    }
+pub async fn refresh_recovery(
+    transaction: &mut PgConnection,
+    claim: &mut Claim,
+    now: OffsetDateTime,
+) -> Result<()> {
+    store_computed_grants(transaction, claim.id).await?;
     let counters = list_sent_counters(transaction, claim.id).await?;
     claim.ungranted_total =
         counters.first().filter(|counter| !counter.is_superseded).map(SentCounter::sum_ungranted);
     claim.approved_total = sum_amounts(counters.iter().map(|counter| counter.sum_granted(claim)));
-    claim.collectible_total = collections::build_collection(transaction, claim).await?.total;
-    queries::update_claim_totals(transaction, claim).await
+    queries::update_claim_totals(&mut *transaction, claim).await?;
+    collections::refresh_collection(transaction, claim, now).await?;
+    Ok(())
 }
 
-/// Returns the latest estimate that arrived after the send. A copy of the baseline, which replies
-/// often attach, is not a revision.
-pub async fn find_revised_estimate(
-    connection: &mut PgConnection,
-    revision: &Revision,
-) -> Result<Option<RevisedEstimate>> {
-    let Some(baseline) = load_optional_estimate(connection, revision.baseline_document_id).await?
-    else {
-        return Ok(None);
+/// Compares the latest sent counter with its revised estimate, unless it is superseded.
+async fn store_computed_grants(transaction: &mut PgConnection, claim_id: Uuid) -> Result<()> {
+    let counters = list_sent_counters(transaction, claim_id).await?;
+    let Some(counter) = counters.first().filter(|counter| !counter.is_superseded) else {
+        return Ok(());
     };
-    for document_id in queries::list_later_document_ids(&mut *connection, revision).await? {
-        let estimate = documents::load_estimate(connection, document_id).await?;
-        if let Some(estimate) = estimate.filter(|estimate| estimate.lines != baseline.lines) {
-            let is_trusted = documents::are_lines_trusted(connection, document_id).await?;
-            return Ok(Some(RevisedEstimate { document_id, is_trusted, estimate, baseline }));
-        }
-    }
-    Ok(None)
-}
-
-async fn load_optional_estimate(
-    connection: &mut PgConnection,
-    document_id: Option<Uuid>,
-) -> Result<Option<Estimate>> {
-    match document_id {
-        Some(document_id) => documents::load_estimate(connection, document_id).await,
-        None => Ok(None),
-    }
-}
-
-/// Returns the trusted revision of the sent counter's estimate, or else the estimate in use.
-pub async fn load_latest_estimate(
-    connection: &mut PgConnection,
-    claim: &Claim,
-) -> Result<Option<Estimate>> {
-    if let Some(revision) = revisions::find_latest_sent(&mut *connection, claim.id).await?
-        && let Some(revised) = find_revised_estimate(connection, &revision).await?
-        && revised.is_trusted
-    {
-        return Ok(Some(revised.estimate));
-    }
-    load_optional_estimate(connection, claim.baseline_document_id).await
-}
-
-async fn store_computed_grants(
-    transaction: &mut PgConnection,
-    counter: &SentCounter,
-) -> Result<()> {
     queries::delete_computed_grants(&mut *transaction, counter.revision.id).await?;
     let revised = find_revised_estimate(transaction, &counter.revision).await?;
     let Some(revised) = revised.filter(|revised| revised.is_trusted) else {
         return Ok(());
     };
-    let sent_lines: Vec<_> = counter.lines.iter().map(ComparedLine::to_sent_line).collect();
+    // What was granted of earlier counters on the same baseline is part of the increase over it.
+    // Those lines go first, so that it is not granted a second time.
+    let mut sent_lines: Vec<_> = counters[1..]
+        .iter()
+        .filter(|earlier| {
+            earlier.revision.baseline_document_id == counter.revision.baseline_document_id
+        })
+        .flat_map(SentCounter::list_granted_lines)
+        .collect();
+    let earlier_line_count = sent_lines.len();
+    sent_lines.extend(counter.lines.iter().map(ComparedLine::to_sent_line));
+
     let roof_section = counter.revision.roof_section.as_deref();
     let grants = compare_estimates(&revised.baseline, &revised.estimate, roof_section, &sent_lines);
-    for (line, grant) in counter.lines.iter().zip(grants) {
+    for (line, grant) in counter.lines.iter().zip(grants.into_iter().skip(earlier_line_count)) {
         if let Some(grant) = grant {
             queries::upsert_grant(&mut *transaction, line.id, grant, false).await?;
         }

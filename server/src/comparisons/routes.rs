@@ -6,7 +6,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::model::{Comparison, GrantInput};
-use super::service;
+use super::{next_supplement, service};
 use crate::claims::{ClaimPath, OpenedClaim};
 use crate::error::ApiResult;
 use crate::state::AppState;
@@ -52,6 +52,6 @@ async fn start_next_supplement(
     state: Data<AppState>,
     opened: OpenedClaim,
 ) -> ApiResult<HttpResponse> {
-    service::start_next_supplement(&state, opened.claim.id).await?;
+    next_supplement::start_next_supplement(&state, opened.claim.id).await?;
     Ok(HttpResponse::NoContent().finish())
 }

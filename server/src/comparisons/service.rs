@@ -4,11 +4,11 @@ use uuid::Uuid;
 
 use super::model::{Comparison, GrantInput, propose_status};
 use super::queries;
-use super::recovery::{find_latest_counter, find_revised_estimate, refresh_recovery};
+use super::recovery::{find_latest_counter, refresh_recovery};
+use super::revised_estimate::find_revised_estimate;
 use crate::claims::{self, Claim};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
-use crate::{analysis, counters, documents};
 
 const MAX_GRANTED_AMOUNT: Decimal = dec!(10_000_000);
 
@@ -45,7 +45,8 @@ pub async fn set_manual_grant(
     if counter.is_superseded {
         return Err(ApiError::Conflict("revision_superseded"));
     }
-    let quantity = input.quantity;
+    // Rounded as its column is, so that `is_complete` describes the stored value.
+    let quantity = input.quantity.round_dp(2);
     if !(Decimal::ZERO..=line.quantity).contains(&quantity) {
         return Err(ApiError::BadRequest("invalid_granted_quantity"));
     }
@@ -56,42 +57,6 @@ pub async fn set_manual_grant(
     }
     let grant = Grant { quantity, amount, is_complete: quantity == line.quantity };
     queries::upsert_grant(&mut *transaction, line.id, grant, true).await?;
-    refresh_recovery(&mut transaction, &mut claim).await?;
-    Ok(transaction.commit().await?)
-}
-
-/// Reduces the counter to what the carrier has not granted. The revised estimate becomes the one in
-/// use, so that the lines cite its numbers and prices. A repeated call changes nothing.
-pub async fn start_next_supplement(state: &AppState, claim_id: Uuid) -> ApiResult<()> {
-    let (mut transaction, mut claim) =
-        claims::begin_claim_transaction(&state.pool, claim_id).await?;
-    let counter = find_latest_counter(&mut transaction, claim.id)
-        .await?
-        .ok_or(ApiError::Conflict("invalid_status"))?;
-    if counter.is_superseded {
-        return Ok(());
-    }
-    let revised = find_revised_estimate(&mut transaction, &counter.revision).await?;
-    if revised.as_ref().is_some_and(|revised| !revised.is_trusted) {
-        return Err(ApiError::Conflict("revised_lines_unconfirmed"));
-    }
-    for line in counter.lines.iter().filter(|line| line.grant.is_none()) {
-        // Asking again for an unmarked line could repeat what the carrier has paid.
-        if !claim.is_approved() {
-            return Err(ApiError::Conflict("lines_unmarked"));
-        }
-        let grant = Grant { quantity: line.quantity, amount: line.total, is_complete: true };
-        queries::upsert_grant(&mut *transaction, line.id, grant, true).await?;
-    }
-    queries::mark_superseded(&mut *transaction, counter.revision.id).await?;
-    if let Some(revised) = revised {
-        documents::set_baseline(&mut transaction, &mut claim, revised.document_id).await?;
-        analysis::analyze_claim(state, &mut transaction, &mut claim).await?;
-    }
-    let lines = queries::list_compared_lines(&mut *transaction, counter.revision.id).await?;
-    let remainders =
-        lines.iter().map(|line| (line.counter_line_id, line.get_ungranted_quantity())).collect();
-    counters::reduce_to_remainders(&mut transaction, &mut claim, &remainders).await?;
-    refresh_recovery(&mut transaction, &mut claim).await?;
+    refresh_recovery(&mut transaction, &mut claim, state.clock.now()).await?;
     Ok(transaction.commit().await?)
 }

@@ -5,7 +5,7 @@ use uuid::Uuid;
 use crate::accounts::{self, User};
 use crate::claims::{self, Claim};
 use crate::counters::{self, CounterLine, CounterTotals};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::photos::{self, PhotoRequirement};
 use crate::revisions::{self, Revision};
 use crate::state::AppState;
@@ -48,13 +48,9 @@ impl CounterSnapshot {
 }
 
 pub async fn load_snapshot(state: &AppState, claim_id: Uuid) -> ApiResult<CounterSnapshot> {
-    let mut transaction = state.pool.begin().await?;
     // The lock keeps a re-analysis from pairing new lines with the old estimate.
-    let claim = claims::lock_claim(&mut transaction, claim_id).await?.ok_or(ApiError::NotFound)?;
-    let estimate = match claim.baseline_document_id {
-        Some(document_id) => documents::load_estimate(&mut transaction, document_id).await?,
-        None => None,
-    };
+    let (mut transaction, claim) = claims::begin_claim_transaction(&state.pool, claim_id).await?;
+    let estimate = documents::load_baseline(&mut transaction, claim.baseline_document_id).await?;
     let mut lines = counters::list_lines(&mut transaction, claim_id).await?;
     lines.retain(|line| line.included);
     let snapshot = CounterSnapshot {

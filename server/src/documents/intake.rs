@@ -32,7 +32,7 @@ pub async fn receive_document(
     if let Some(document_id) =
         queries::find_duplicate_id(&mut *transaction, claim.id, source, &sha256).await?
     {
-        delete_unused_files(state, transaction, &file_ids).await?;
+        files::delete_unattached_files(state, transaction, &file_ids).await?;
         if queries::reset_failed_document(&mut *transaction, document_id).await? {
             enqueue_parse_job(state, transaction, document_id, needs_ocr).await?;
         }
@@ -45,16 +45,6 @@ pub async fn receive_document(
             .await?;
     enqueue_parse_job(state, transaction, document_id, needs_ocr).await?;
     Ok(document_id)
-}
-
-/// Deletes those of `file_ids` that are a page of no document.
-pub(super) async fn delete_unused_files(
-    state: &AppState,
-    transaction: &mut PgConnection,
-    file_ids: &[Uuid],
-) -> ApiResult<()> {
-    let unused_file_ids = queries::list_unused_file_ids(&mut *transaction, file_ids).await?;
-    Ok(files::delete_files(state, transaction, unused_file_ids).await?)
 }
 
 fn validate_files(files: &[StoredFile]) -> ApiResult<()> {

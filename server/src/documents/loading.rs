@@ -1,13 +1,18 @@
-//! Assembles stored rows into estimates, reports and the API's documents.
+//! Assembles stored rows into estimates and the API's documents.
 
-use estimate::{DocumentContent, Estimate, MeasurementReport};
-use sqlx::types::Json;
+use estimate::{DocumentContent, Estimate};
 use sqlx::{PgConnection, Result};
 use uuid::Uuid;
 
 use super::model::{Document, ReportOverview};
 use super::queries::{self, DocumentRow};
 use super::reconciliation::{Reconciliation, replace_lines};
+
+pub struct CheckedEstimate {
+    pub estimate: Estimate,
+    /// Whether a counter may rest on the estimate: a dropped row would become a false finding.
+    pub is_trusted: bool,
+}
 
 /// Returns the estimate with the contractor's corrections, or `None` for any other document.
 pub async fn load_estimate(
@@ -20,24 +25,28 @@ pub async fn load_estimate(
     }
 }
 
-pub async fn load_latest_report(
+/// Takes the `baseline_document_id` of a claim or of a revision.
+pub async fn load_baseline(
     connection: &mut PgConnection,
-    claim_id: Uuid,
-) -> Result<Option<MeasurementReport>> {
-    let report_ids =
-        queries::list_document_ids(&mut *connection, claim_id, Some("measurement_report")).await?;
-    let Some(&document_id) = report_ids.last() else { return Ok(None) };
-    match queries::find_document(connection, document_id).await?.and_then(|row| row.content) {
-        Some(Json(DocumentContent::MeasurementReport(report))) => Ok(Some(*report)),
-        _ => Ok(None),
+    baseline_document_id: Option<Uuid>,
+) -> Result<Option<Estimate>> {
+    match baseline_document_id {
+        Some(document_id) => load_estimate(connection, document_id).await,
+        None => Ok(None),
     }
 }
 
-/// Whether a credit may be spent on the estimate: a dropped row would become a false finding.
-pub async fn are_lines_trusted(connection: &mut PgConnection, document_id: Uuid) -> Result<bool> {
-    let document = load_document(connection, document_id).await?;
-    let reconciliation = document.and_then(|document| document.reconciliation);
-    Ok(reconciliation.is_some_and(|reconciliation| reconciliation.is_trusted()))
+pub async fn load_checked_estimate(
+    connection: &mut PgConnection,
+    document_id: Uuid,
+) -> Result<Option<CheckedEstimate>> {
+    let Some(row) = queries::find_document(&mut *connection, document_id).await? else {
+        return Ok(None);
+    };
+    Ok(assemble_estimate(connection, &row).await?.map(|estimate| CheckedEstimate {
+        is_trusted: Reconciliation::new(&estimate, &row).is_trusted(),
+        estimate,
+    }))
 }
 
 pub async fn load_document(

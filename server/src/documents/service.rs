@@ -1,14 +1,14 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::baseline::{refresh_claim, set_baseline};
-use super::intake::{delete_unused_files, receive_document};
+use super::baseline::{clear_copied_details, refresh_claim, set_baseline};
+use super::intake::receive_document;
 use super::loading::load_document;
 use super::model::{Document, DocumentSource};
 use super::queries::{self, DocumentRow};
 use crate::claims::{Claim, begin_claim_transaction, lock_claim};
 use crate::error::{ApiError, ApiResult};
-use crate::files::get_owned_file;
+use crate::files::{delete_unattached_files, get_owned_file};
 use crate::state::AppState;
 
 pub async fn list_documents(state: &AppState, claim_id: Uuid) -> ApiResult<Vec<Document>> {
@@ -40,12 +40,15 @@ pub async fn create_document(
 pub async fn select_estimate(state: &AppState, document: &DocumentRow) -> ApiResult<()> {
     let (mut transaction, mut claim) =
         begin_claim_transaction(&state.pool, document.claim_id).await?;
+    // Returning to an earlier counter's estimate would ask again for what has been granted since.
     if let Some(baseline_id) = claim.baseline_document_id
         && baseline_id != document.id
-        && queries::is_frozen(&mut *transaction, baseline_id).await?
+        && (queries::is_frozen(&mut *transaction, baseline_id).await?
+            || queries::is_frozen(&mut *transaction, document.id).await?)
     {
         return Err(ApiError::Conflict("baseline_frozen"));
     }
+    clear_copied_details(&mut transaction, &mut claim).await?;
     set_baseline(&mut transaction, &mut claim, document.id).await?;
     refresh_claim(state, &mut transaction, &mut claim).await?;
     Ok(transaction.commit().await?)
@@ -54,8 +57,15 @@ pub async fn select_estimate(state: &AppState, document: &DocumentRow) -> ApiRes
 pub async fn delete_document(state: &AppState, document: &DocumentRow) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     let mut claim = lock_claim_for_change(&mut transaction, document).await?;
+    if claim.baseline_document_id == Some(document.id) {
+        // The next supplement rests on this estimate before it is sent.
+        if claim.sent_at.is_some() {
+            return Err(ApiError::Conflict("estimate_frozen"));
+        }
+        clear_copied_details(&mut transaction, &mut claim).await?;
+        claim.baseline_document_id = None;
+    }
     delete_with_files(state, &mut transaction, document.id).await?;
-    claim.baseline_document_id = claim.baseline_document_id.filter(|&id| id != document.id);
     refresh_claim(state, &mut transaction, &mut claim).await?;
     Ok(transaction.commit().await?)
 }
@@ -92,5 +102,5 @@ async fn delete_with_files(
     let files = queries::list_files(&mut *transaction, document_id).await?;
     let file_ids: Vec<Uuid> = files.iter().map(|file| file.id).collect();
     queries::delete_document(&mut *transaction, document_id).await?;
-    delete_unused_files(state, transaction, &file_ids).await
+    Ok(delete_unattached_files(state, transaction, &file_ids).await?)
 }

@@ -55,9 +55,23 @@ pub async fn find_file(
     .await
 }
 
-pub async fn delete_files(executor: impl PgExecutor<'_>, file_ids: &[Uuid]) -> Result<()> {
-    query!("delete from files where id = any($1)", file_ids).execute(executor).await?;
-    Ok(())
+/// Returns the ids of the deleted rows. Checks the same columns as [`list_unattached_file_ids`].
+pub async fn delete_unattached_files(
+    executor: impl PgExecutor<'_>,
+    file_ids: &[Uuid],
+) -> Result<Vec<Uuid>> {
+    query_scalar!(
+        "delete from files
+         where id = any($1)
+           and not exists (select from document_files where file_id = files.id)
+           and not exists (select from photos where file_id = files.id)
+           and not exists (select from counter_revisions where pdf_file_id = files.id)
+           and not exists (select from users where logo_file_id = files.id)
+         returning id",
+        file_ids,
+    )
+    .fetch_all(executor)
+    .await
 }
 
 /// Must name every column that references `files`. A test compares it with the schema.

@@ -57,12 +57,16 @@ pub async fn get_owned_file(
     queries::find_file(executor, user_id, file_id).await?.ok_or(ApiError::NotFound)
 }
 
-/// Deletes the rows now, and their objects once `transaction` commits.
-pub async fn delete_files(
+/// Deletes those of `file_ids` that nothing refers to: a client can use one id as a page, a photo
+/// and a logo. The rows go now, and their objects once `transaction` commits.
+pub async fn delete_unattached_files(
     state: &AppState,
     transaction: &mut PgConnection,
-    file_ids: Vec<Uuid>,
+    file_ids: &[Uuid],
 ) -> anyhow::Result<()> {
-    queries::delete_files(&mut *transaction, &file_ids).await?;
+    let file_ids = queries::delete_unattached_files(&mut *transaction, file_ids).await?;
+    if file_ids.is_empty() {
+        return Ok(());
+    }
     enqueue_job(state, transaction, DeleteObjects { file_ids }, DeleteObjects::MAX_ATTEMPTS).await
 }

@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::draft::FollowupDraft;
-use super::queries;
+use super::restore_due_followup;
 use crate::adapters::MailError;
 use crate::claims::{self, Claim};
 use crate::jobs::{get_job_state, is_last_attempt};
@@ -64,7 +64,6 @@ impl MailFollowup {
         .body(self.draft.text.clone())?)
     }
 
-    /// A failed follow-up becomes due again, unless the claim's reminders have stopped since.
     async fn record_result(self, state: &AppState, is_accepted: bool) -> anyhow::Result<()> {
         let (mut transaction, claim) =
             claims::begin_claim_transaction(&state.pool, self.claim_id).await?;
@@ -72,12 +71,7 @@ impl MailFollowup {
         let details = if is_accepted {
             EventDetails::Followup { recipient: Some(recipient) }
         } else {
-            queries::set_followup_due(
-                &mut *transaction,
-                claim.id,
-                claim.next_reminder_at.is_some(),
-            )
-            .await?;
+            restore_due_followup(&mut transaction, &claim).await?;
             EventDetails::FollowupFailure { recipient }
         };
         timeline::record_event(&mut transaction, claim.id, details, state.clock.now()).await?;

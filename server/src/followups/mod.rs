@@ -8,3 +8,4 @@ mod service;
 
 pub use jobs::register_jobs;
 pub use routes::configure;
+pub use service::restore_due_followup;

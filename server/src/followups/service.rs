@@ -1,15 +1,17 @@
 use serde::Deserialize;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::draft::build_draft;
 use super::jobs::MailFollowup;
 use super::queries;
+use crate::claims::{self, Claim};
 use crate::error::{ApiError, ApiResult};
 use crate::jobs::enqueue_job;
+use crate::revisions;
 use crate::state::AppState;
 use crate::timeline::{self, EventDetails};
-use crate::{claims, revisions};
 
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -45,4 +47,12 @@ pub async fn create_followup(
         }
     }
     Ok(transaction.commit().await?)
+}
+
+/// An undelivered follow-up becomes due again, unless the claim's reminders have stopped since.
+pub async fn restore_due_followup(
+    transaction: &mut PgConnection,
+    claim: &Claim,
+) -> sqlx::Result<()> {
+    queries::set_followup_due(transaction, claim.id, claim.next_reminder_at.is_some()).await
 }

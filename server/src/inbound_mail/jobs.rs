@@ -10,9 +10,9 @@ use super::queries;
 use crate::claims::{self, Claim, ClaimEvent};
 use crate::documents::{self, DocumentSource};
 use crate::jobs::get_job_state;
-use crate::revisions;
 use crate::state::AppState;
 use crate::timeline::{self, EventDetails, ReceivedMail};
+use crate::{followups, revisions};
 
 pub fn register_jobs(options: WorkerOptions) -> WorkerOptions {
     options.define_job::<ProcessMessage>()
@@ -92,12 +92,17 @@ async fn apply_bounce(
     let bounce = String::from_utf8_lossy(bounce).to_lowercase();
     let mut addresses = bounce
         .split(|character: char| character.is_whitespace() || "<>;:,\"'()".contains(character));
-    let recipient = revisions::find_latest_sent(&mut *transaction, claim.id)
-        .await?
-        .and_then(|revision| revision.recipient);
-    if recipient.is_some_and(|recipient| {
-        addresses.any(|address| address.trim_end_matches('.') == recipient)
-    }) {
+    let Some(revision) = revisions::find_latest_sent(&mut *transaction, claim.id).await? else {
+        return Ok(());
+    };
+    let recipient = revision.recipient.as_deref();
+    if !addresses.any(|address| Some(address.trim_end_matches('.')) == recipient) {
+        return Ok(());
+    }
+    // A follow-up comes days after the counter, and its bounce does not undo that delivery.
+    if timeline::has_mailed_followup(&mut *transaction, claim.id, revision.requested_at).await? {
+        followups::restore_due_followup(transaction, claim).await?;
+    } else {
         revisions::record_bounce(transaction, claim, now).await?;
     }
     Ok(())

@@ -7,6 +7,6 @@ mod routes;
 mod service;
 
 pub use images::decode_upright_image;
-pub use queries::is_image_in_use;
 pub use requirements::{PhotoRequirement, list_requirements};
 pub use routes::configure;
+pub use service::store_converted_copy;

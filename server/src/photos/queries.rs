@@ -1,4 +1,4 @@
-use sqlx::{PgExecutor, Result, query, query_as, query_scalar};
+use sqlx::{PgExecutor, Result, query, query_as};
 use supplement::PhotoShot;
 use uuid::Uuid;
 
@@ -44,14 +44,13 @@ pub async fn upsert_photo(
     Ok(())
 }
 
-/// Whether the image is a photo, a logo or a page of a document.
-pub async fn is_image_in_use(executor: impl PgExecutor<'_>, file_id: Uuid) -> Result<bool> {
-    query_scalar!(
-        r#"select exists (select from photos where file_id = $1)
-               or exists (select from users where logo_file_id = $1)
-               or exists (select from document_files where file_id = $1) as "is_in_use!""#,
-        file_id
-    )
-    .fetch_one(executor)
-    .await
+pub async fn delete_photo(
+    executor: impl PgExecutor<'_>,
+    claim_id: Uuid,
+    shot: PhotoShot,
+) -> Result<()> {
+    query!("delete from photos where claim_id = $1 and shot = $2", claim_id, shot as _)
+        .execute(executor)
+        .await?;
+    Ok(())
 }

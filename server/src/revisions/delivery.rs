@@ -55,7 +55,7 @@ pub async fn record_sent(
     if claim.status != ClaimStatus::Closed {
         claims::transition_claim(transaction, claim, ClaimEvent::Send, now).await?;
     }
-    comparisons::refresh_recovery(transaction, claim).await?;
+    comparisons::refresh_recovery(transaction, claim, now).await?;
     let details = EventDetails::Sent {
         revision_number: revision.number,
         recipient: revision.recipient.clone(),
@@ -93,5 +93,5 @@ pub async fn record_bounce(
         let event = ClaimEvent::Bounce { status, next_reminder_at: revision.previous_reminder_at };
         claims::transition_claim(transaction, claim, event, now).await?;
     }
-    Ok(comparisons::refresh_recovery(transaction, claim).await?)
+    Ok(comparisons::refresh_recovery(transaction, claim, now).await?)
 }

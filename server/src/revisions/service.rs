@@ -6,6 +6,7 @@ use super::delivery::{enqueue_mail, record_sent};
 use super::mail::{format_counter_mail, generate_message_id};
 use super::model::RevisionInput;
 use super::{Revision, RevisionState, queries};
+use crate::analysis::{self, AnalysisBlocker};
 use crate::claims::{self, Claim, ClaimStatus};
 use crate::counter_pdf::{self, CounterSnapshot};
 use crate::error::{ApiError, ApiResult};
@@ -34,12 +35,15 @@ pub async fn create_revision(
     let draft_file_id = draft.pdf_file_id;
     let result = commit_draft(state, &snapshot, draft).await;
     if !result.as_ref().is_ok_and(|revision| revision.pdf_file_id == draft_file_id) {
-        files::delete_files(state, &mut *state.pool.acquire().await?, vec![draft_file_id]).await?;
+        let mut transaction = state.pool.begin().await?;
+        files::delete_unattached_files(state, &mut transaction, &[draft_file_id]).await?;
+        transaction.commit().await?;
     }
     result
 }
 
-/// Queues a failed revision's mail again. Only the claim's latest revision can be retried.
+/// Queues a failed revision's mail again. Only the claim's latest revision can be retried, and
+/// only while its estimate is the one in use.
 pub async fn retry_revision(
     state: &AppState,
     claim: &Claim,
@@ -50,8 +54,10 @@ pub async fn retry_revision(
     let mut revisions = queries::list_revisions(&mut *transaction, claim.id).await?;
     let index = revisions.iter().position(|revision| revision.id == revision_id);
     let mut revision = revisions.swap_remove(index.ok_or(ApiError::NotFound)?);
+    let is_current =
+        index == Some(0) && revision.baseline_document_id == claim.baseline_document_id;
     match revision.state {
-        RevisionState::Failed if index == Some(0) => {
+        RevisionState::Failed if is_current => {
             enqueue_mail(state, &mut transaction, &claim, &mut revision).await?;
         }
         RevisionState::Sending | RevisionState::Sent => {}
@@ -146,10 +152,13 @@ async fn lock_sendable_claim(transaction: &mut PgConnection, claim: &Claim) -> A
     if claim.status == ClaimStatus::Closed {
         return Err(ApiError::Conflict("closed_claim_not_sendable"));
     }
-    if comparisons::has_granted_lines(transaction, &claim).await? {
-        return Err(ApiError::Conflict("counter_has_granted_lines"));
+    comparisons::check_nothing_granted(transaction, &claim).await?;
+    // The estimate that was checked at opening can have been replaced or removed since.
+    match analysis::find_blocker(transaction, &claim).await? {
+        Some(AnalysisBlocker::LinesUnconfirmed) => Err(ApiError::Conflict("baseline_unconfirmed")),
+        Some(_) => Err(ApiError::Conflict("baseline_missing")),
+        None => Ok(claim),
     }
-    Ok(claim)
 }
 
 /// `revisions` is newest first.

@@ -6,5 +6,6 @@ mod routes;
 mod service;
 mod validation;
 
-pub use queries::load_profile;
+pub use queries::{load_profile, update_answer};
 pub use routes::configure;
+pub use service::transfer_roof_selection;

@@ -1,6 +1,7 @@
+use serde_json::Value;
 use sqlx::types::Json;
 use sqlx::{PgExecutor, Result, query, query_scalar};
-use supplement::RoofProfile;
+use supplement::{RoofField, RoofProfile};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
@@ -39,6 +40,22 @@ pub async fn upsert_answers(
         claim_id,
         Json(answers) as _,
         now,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub async fn update_answer(
+    executor: impl PgExecutor<'_>,
+    claim_id: Uuid,
+    field: RoofField,
+    value: Value,
+) -> Result<()> {
+    query!(
+        "update roof_profiles set answers = answers || $2 where claim_id = $1",
+        claim_id,
+        Json(RoofAnswers([(field, value)].into())) as _,
     )
     .execute(executor)
     .await?;

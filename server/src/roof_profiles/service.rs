@@ -1,5 +1,6 @@
+use estimate::Estimate;
 use sqlx::PgConnection;
-use supplement::{Prefill, RoofSelection, prefill_profile};
+use supplement::{Prefill, RoofField, RoofSelection, find_counterpart_section, prefill_profile};
 use uuid::Uuid;
 
 use super::model::{RoofAnswers, SavedRoofProfile};
@@ -15,9 +16,17 @@ pub async fn get_saved_profile(
     claim: &Claim,
 ) -> ApiResult<SavedRoofProfile> {
     let answers = queries::find_answers(&mut *connection, claim.id).await?.unwrap_or_default();
+    build_saved_profile(answers, &ClaimDocuments::load(connection, claim).await?)
+}
+
+fn build_saved_profile(
+    answers: RoofAnswers,
+    documents: &ClaimDocuments,
+) -> ApiResult<SavedRoofProfile> {
     // Typed squares decide only whether the repair question is asked, not what is prefilled.
     let selection = RoofSelection { squares: None, ..RoofSelection::from(&answers.to_profile()?) };
-    let prefill = build_prefill(connection, claim, &selection).await?;
+    let prefill =
+        prefill_profile(documents.estimate.as_ref(), documents.report.as_ref(), &selection);
     let prefilled_answers = RoofAnswers::from_profile(&prefill.profile)?;
     let prefilled_fields = prefill
         .sources
@@ -38,10 +47,10 @@ pub async fn update_profile(
     answers.0.extend(changes.0);
     let answers = parse_answers(&answers)?;
     queries::upsert_answers(&mut *transaction, claim_id, &answers, state.clock.now()).await?;
-    analysis::analyze_claim(state, &mut transaction, &mut claim).await?;
-    let saved_profile = get_saved_profile(&mut transaction, &claim).await?;
+    let documents = ClaimDocuments::load(&mut transaction, &claim).await?;
+    analysis::analyze_documents(state, &mut transaction, &mut claim, &documents).await?;
     transaction.commit().await?;
-    Ok(saved_profile)
+    build_saved_profile(answers, &documents)
 }
 
 pub async fn build_prefill(
@@ -51,4 +60,21 @@ pub async fn build_prefill(
 ) -> ApiResult<Prefill> {
     let ClaimDocuments { estimate, report } = ClaimDocuments::load(connection, claim).await?;
     Ok(prefill_profile(estimate.as_ref(), report.as_ref(), selection))
+}
+
+/// The answers name their roof by its section in `previous`, which `next` can have renamed.
+pub async fn transfer_roof_selection(
+    transaction: &mut PgConnection,
+    claim_id: Uuid,
+    previous: &Estimate,
+    next: &Estimate,
+) -> ApiResult<()> {
+    let profile = queries::load_profile(&mut *transaction, claim_id).await?;
+    if let Some(section) = profile.and_then(|profile| profile.roof_section)
+        && let Some(counterpart) = find_counterpart_section(previous, next, Some(&section))
+    {
+        queries::update_answer(transaction, claim_id, RoofField::RoofSection, counterpart.into())
+            .await?;
+    }
+    Ok(())
 }

@@ -6,5 +6,5 @@ mod routes;
 mod service;
 
 pub use model::{EventDetails, ReceivedMail};
-pub use queries::record_event;
+pub use queries::{has_mailed_followup, record_event};
 pub use routes::configure;

@@ -1,5 +1,5 @@
 use sqlx::types::Json;
-use sqlx::{PgConnection, PgExecutor, Result, query};
+use sqlx::{PgConnection, PgExecutor, Result, query, query_scalar};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
@@ -42,4 +42,22 @@ pub async fn clear_unread_reply(executor: impl PgExecutor<'_>, claim_id: Uuid) -
         .execute(executor)
         .await?;
     Ok(())
+}
+
+pub async fn has_mailed_followup(
+    executor: impl PgExecutor<'_>,
+    claim_id: Uuid,
+    since: OffsetDateTime,
+) -> Result<bool> {
+    query_scalar!(
+        r#"select exists (
+               select from timeline_events
+               where claim_id = $1 and at > $2
+                 and details ->> 'type' = 'followup' and details ->> 'recipient' is not null
+           ) as "exists!""#,
+        claim_id,
+        since,
+    )
+    .fetch_one(executor)
+    .await
 }

@@ -27,6 +27,6 @@ pub async fn change_status(
         let details = EventDetails::StatusChange { status: claim.status };
         queries::record_event(&mut transaction, claim.id, details, now).await?;
     }
-    comparisons::refresh_recovery(&mut transaction, &mut claim).await?;
+    comparisons::refresh_recovery(&mut transaction, &mut claim, now).await?;
     Ok(transaction.commit().await?)
 }

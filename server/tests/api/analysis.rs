@@ -147,3 +147,15 @@ async fn opened_claim_without_its_estimate_keeps_its_counter(pool: PgPool) {
 
     assert_eq!(app.get_counter(&claim_id).await, original);
 }
+
+#[sqlx::test]
+async fn findings_have_no_carrier_total_without_a_printed_replacement_cost(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_analyzed_claim().await;
+    sqlx::query("update documents set content = content - 'replacement_cost_value'")
+        .execute(&app.state.pool)
+        .await
+        .unwrap();
+
+    assert_eq!(app.get_findings(&claim_id).await["carrier_total"], Value::Null);
+}

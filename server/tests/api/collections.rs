@@ -1,4 +1,4 @@
-use serde_json::Value;
+use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::test_app::TestApp;
@@ -76,4 +76,54 @@ async fn marking_collected_before_job_complete_is_refused(pool: PgPool) {
     let response = app.post_action(&app.create_opened_claim().await, "mark-collected").await;
 
     response.assert_error(409, "invalid_status");
+}
+
+#[sqlx::test]
+async fn line_granted_by_hand_is_listed_beside_an_unchanged_deferred_line(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sendable_claim().await;
+    let answers =
+        json!({ "ice_barrier_required": true, "eave_lf": "148", "eave_overhang_in": "18" });
+    app.save_roof_answers(&claim_id, answers).await;
+    app.send_counter(&claim_id).await;
+    let expected_total = app.get_claim(&claim_id).await["collectible_total"].take();
+    let quantity = app.get_counter_line(&claim_id, "ice_barrier").await["quantity"].take();
+
+    app.set_granted_quantity(&claim_id, "Ice", quantity.as_str().unwrap()).await.expect_success();
+
+    assert_eq!(app.get_claim(&claim_id).await["collectible_total"], expected_total);
+}
+
+#[sqlx::test]
+async fn closing_a_denied_claim_adds_nothing_to_collect(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sent_claim().await;
+    app.change_status(&claim_id, "denied").await.expect_success();
+    let expected_total = app.get_claim(&claim_id).await["collectible_total"].take();
+
+    app.change_status(&claim_id, "closed").await.expect_success();
+
+    assert_eq!(app.get_claim(&claim_id).await["collectible_total"], expected_total);
+}
+
+#[sqlx::test]
+async fn closing_stops_the_collection_reminders(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    app.register_push_device().await;
+
+    app.change_status(&app.create_completed_claim().await, "closed").await.expect_success();
+
+    assert_eq!(app.fire_reminders_after(7).await.len(), 0);
+}
+
+#[sqlx::test]
+async fn reopening_resumes_the_collection_reminders(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    app.register_push_device().await;
+    let claim_id = app.create_completed_claim().await;
+    app.change_status(&claim_id, "closed").await.expect_success();
+
+    app.change_status(&claim_id, "reopened").await.expect_success();
+
+    assert_eq!(app.fire_reminders_after(7).await.len(), 1);
 }

@@ -86,7 +86,9 @@ async fn deleting_a_file_removes_its_object(pool: PgPool) {
     let file_id = app.client.upload_file("a.pdf", create_pdf_content(64)).await.expect_id();
     let mut connection = app.state.pool.acquire().await.unwrap();
 
-    files::delete_files(&app.state, &mut connection, vec![file_id.parse().unwrap()]).await.unwrap();
+    files::delete_unattached_files(&app.state, &mut connection, &[file_id.parse().unwrap()])
+        .await
+        .unwrap();
     app.run_jobs().await;
 
     assert_eq!(app.count_stored_objects(), 0);

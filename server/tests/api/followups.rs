@@ -7,13 +7,13 @@ use sqlx::PgPool;
 use crate::test_app::TestApp;
 
 impl TestApp {
-    async fn create_due_claim(&self) -> String {
+    pub async fn create_due_claim(&self) -> String {
         let claim_id = self.create_sent_claim().await;
         self.fire_reminders_after(7).await;
         claim_id
     }
 
-    async fn create_followup(&self, claim_id: &str, channel: &str) -> ApiResponse {
+    pub async fn create_followup(&self, claim_id: &str, channel: &str) -> ApiResponse {
         let path = format!("/claims/{claim_id}/followup");
         let response = self.client.post(&path, json!({ "channel": channel })).await;
         self.run_jobs().await;

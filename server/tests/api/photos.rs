@@ -252,3 +252,15 @@ async fn upload_of_another_user_is_not_found(pool: PgPool) {
 
     app.put_photo(&claim_id, "valley", &file_id).await.assert_error(404, "not_found");
 }
+
+#[sqlx::test]
+async fn deleting_a_photo_keeps_the_document_that_shares_its_file(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = create_claim_with_valley_photo(&app).await;
+    let file_id = app.get_photo_file_id(&claim_id, "valley").await;
+    app.post_stored_file(&claim_id, &file_id).await.expect_success();
+
+    app.client.delete(&format!("/claims/{claim_id}/photos/valley")).await.expect_success();
+
+    assert_eq!(app.list_documents(&claim_id).await[1]["file_id"], file_id);
+}

@@ -71,14 +71,31 @@ pub fn compare_estimates(
     sent_lines: &[SentLine],
 ) -> Vec<Option<Grant>> {
     let baseline = Scope::new(baseline, roof_section);
-    let mut revised = Scope::new(revised, None);
-    match revised.roofs.find_counterpart_index(baseline.get_roof()) {
-        Some(index) => revised.roof_index = index,
-        None if baseline.roof_index == baseline.roofs.main_index => {}
-        None => return vec![None; sent_lines.len()],
-    }
+    let Some(revised) = find_counterpart_scope(&baseline, revised) else {
+        return vec![None; sent_lines.len()];
+    };
     let mut comparison = Comparison { baseline, revised, assigned_quantities: HashMap::new() };
     sent_lines.iter().map(|line| comparison.match_line(line)).collect()
+}
+
+/// Returns the section of `revised` that has the roof which `roof_section` names in `baseline`.
+pub fn find_counterpart_section(
+    baseline: &Estimate,
+    revised: &Estimate,
+    roof_section: Option<&[String]>,
+) -> Option<Vec<String>> {
+    let scope = find_counterpart_scope(&Scope::new(baseline, roof_section), revised)?;
+    Some(scope.get_roof().section.clone())
+}
+
+fn find_counterpart_scope<'a>(baseline: &Scope, revised: &'a Estimate) -> Option<Scope<'a>> {
+    let mut scope = Scope::new(revised, None);
+    match scope.roofs.find_counterpart_index(baseline.get_roof()) {
+        Some(index) => scope.roof_index = index,
+        None if baseline.roof_index == baseline.roofs.main_index => {}
+        None => return None,
+    }
+    Some(scope)
 }
 
 struct Comparison<'a> {

@@ -22,7 +22,7 @@ mod wording;
 
 pub use analysis::{AnalysisInput, find_omissions};
 pub use catalog::Rule;
-pub use comparison::{Grant, SentLine, compare_estimates};
+pub use comparison::{Grant, SentLine, compare_estimates, find_counterpart_section};
 pub use finding::{ExclusionReason, Finding, LineKind};
 pub use language::{Language, MissingMessageError};
 pub use messages::LocalizedText;

@@ -1,4 +1,4 @@
-use estimate::DocumentContent;
+use estimate::{DocumentContent, MeasurementReport};
 use sqlx::types::Json;
 use sqlx::{PgExecutor, Result, query, query_as, query_scalar};
 use time::OffsetDateTime;
@@ -63,6 +63,21 @@ pub async fn find_document(
     .await
 }
 
+pub async fn find_latest_report(
+    executor: impl PgExecutor<'_>,
+    claim_id: Uuid,
+) -> Result<Option<MeasurementReport>> {
+    let report = query_scalar!(
+        r#"select content as "content!: Json<MeasurementReport>" from documents
+           where claim_id = $1 and content ->> 'kind' = 'measurement_report'
+           order by received_at desc limit 1"#,
+        claim_id,
+    )
+    .fetch_optional(executor)
+    .await?;
+    Ok(report.map(|report| report.0))
+}
+
 pub async fn find_duplicate_id(
     executor: impl PgExecutor<'_>,
     claim_id: Uuid,
@@ -107,20 +122,6 @@ pub async fn list_files(
          from document_files join files on id = file_id
          where document_id = $1 order by position",
         document_id,
-    )
-    .fetch_all(executor)
-    .await
-}
-
-/// Returns those of `file_ids` that are a page of no document.
-pub async fn list_unused_file_ids(
-    executor: impl PgExecutor<'_>,
-    file_ids: &[Uuid],
-) -> Result<Vec<Uuid>> {
-    query_scalar!(
-        "select id from files
-         where id = any($1) and not exists (select from document_files where file_id = files.id)",
-        file_ids,
     )
     .fetch_all(executor)
     .await

@@ -1,4 +1,5 @@
 use eavemark_dev::api_client::ApiResponse;
+use eavemark_server::adapters::MailError;
 use eavemark_server::token::hash_token;
 use serde_json::json;
 use sqlx::PgPool;
@@ -92,4 +93,17 @@ async fn deleting_claims_does_not_reset_the_user_limit(pool: PgPool) {
     let response = app.request_email_link(&app.create_claim().await).await;
 
     response.assert_error(429, "too_many_link_emails");
+}
+
+#[sqlx::test]
+async fn email_that_fails_every_attempt_leaves_no_job(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    app.fakes.mailer.set_failure(Some(MailError::Unavailable("timeout".to_owned()))).await;
+    app.request_email_link(&app.create_claim().await).await.expect_success();
+
+    for _ in 0..9 {
+        app.attempt_jobs().await;
+    }
+
+    assert_eq!(app.attempt_jobs().await, Vec::<String>::new());
 }

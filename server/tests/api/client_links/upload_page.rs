@@ -164,3 +164,12 @@ async fn page_sends_no_referrer_and_loads_nothing_from_elsewhere(pool: PgPool) {
     assert!(policy.starts_with("default-src 'none'"), "{policy}");
     assert_eq!(response.headers()["referrer-policy"], "no-referrer");
 }
+
+#[sqlx::test]
+async fn address_stays_text(pool: PgPool) {
+    let link = LinkFixture::new(pool).await;
+    let update = json!({ "address": "<b>\"1\"\r\nElm 🏠" });
+    link.app.client.patch(&format!("/claims/{}", link.claim_id), update).await.expect_success();
+
+    assert!(link.get_page().await.contains("&#60;b&#62;&#34;1&#34; Elm 🏠"));
+}

@@ -3,13 +3,10 @@ use eavemark_dev::samples::{ROOF_SECTION, SampleEstimate, build_report_pdf};
 use serde_json::json;
 use sqlx::PgPool;
 
+use super::build_other_claims_estimate;
 use crate::test_app::TestApp;
 
 impl TestApp {
-    async fn get_baseline_id(&self, claim_id: &str) -> String {
-        self.get_claim(claim_id).await["baseline_document_id"].as_str().unwrap().to_owned()
-    }
-
     async fn add_drip_edge_line(&self, claim_id: &str, document_id: &str) -> ApiResponse {
         let line = json!({
             "section": [ROOF_SECTION],
@@ -24,15 +21,6 @@ impl TestApp {
 
     async fn upload_second_estimate(&self, claim_id: &str) -> String {
         self.upload_document(claim_id, SampleEstimate::build_unreconciled().to_pdf()).await
-    }
-
-    async fn select_estimate(&self, claim_id: &str, document_id: &str) -> ApiResponse {
-        let path = format!("/claims/{claim_id}/documents/{document_id}/select");
-        self.client.post(&path, json!({})).await
-    }
-
-    async fn delete_document(&self, claim_id: &str, document_id: &str) -> ApiResponse {
-        self.client.delete(&format!("/claims/{claim_id}/documents/{document_id}")).await
     }
 }
 
@@ -169,4 +157,60 @@ async fn removing_the_only_estimate_returns_the_claim_to_draft(pool: PgPool) {
     app.delete_document(&claim_id, &app.get_baseline_id(&claim_id).await).await.expect_success();
 
     assert_eq!(app.get_claim(&claim_id).await["status"], "draft");
+}
+
+#[sqlx::test]
+async fn selected_estimate_replaces_the_copied_claim_number(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_claim().await;
+    app.upload_document(&claim_id, build_other_claims_estimate().to_pdf()).await;
+    let document_id = app.upload_sample_estimate(&claim_id).await;
+
+    app.select_estimate(&claim_id, &document_id).await.expect_success();
+
+    assert_eq!(app.get_claim(&claim_id).await["claim_number"], "43-K812");
+}
+
+#[sqlx::test]
+async fn removed_estimate_clears_only_the_copied_details(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_claim().await;
+    let document_id = app.upload_sample_estimate(&claim_id).await;
+    app.client.patch(&format!("/claims/{claim_id}"), json!({ "carrier_name": "Typed" })).await;
+
+    app.delete_document(&claim_id, &document_id).await.expect_success();
+
+    let claim = app.get_claim(&claim_id).await;
+    assert_eq!(json!([claim["carrier_name"], claim["claim_number"]]), json!(["Typed", null]));
+}
+
+#[sqlx::test]
+async fn roof_answers_follow_a_renamed_section(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_analyzed_claim().await;
+    sqlx::query("update documents set content = replace(content::text, $1, 'Garage')::jsonb")
+        .bind(ROOF_SECTION)
+        .execute(&app.state.pool)
+        .await
+        .unwrap();
+    app.save_roof_answers(&claim_id, json!({ "roof_section": ["Garage"] })).await;
+    let document_id = app.upload_second_estimate(&claim_id).await;
+
+    app.select_estimate(&claim_id, &document_id).await.expect_success();
+
+    let profile = app.client.get(&format!("/claims/{claim_id}/roof-profile")).await.body;
+    assert_eq!(profile["answers"]["roof_section"], json!([ROOF_SECTION]));
+}
+
+#[sqlx::test]
+async fn removing_a_document_keeps_the_revision_that_shares_its_file(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sent_claim().await;
+    let revision = app.get_latest_revision(&claim_id).await;
+    let file_id = revision["pdf_file_id"].as_str().unwrap();
+    let document_id = app.post_stored_file(&claim_id, file_id).await.expect_id();
+
+    app.delete_document(&claim_id, &document_id).await.expect_success();
+
+    assert_eq!(app.get_latest_revision(&claim_id).await, revision);
 }

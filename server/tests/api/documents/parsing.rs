@@ -1,5 +1,5 @@
 use eavemark_dev::samples::{SampleEstimate, build_letter_pdf, build_report_pdf};
-use eavemark_server::documents::load_latest_report;
+use eavemark_server::documents::find_latest_report;
 use rust_decimal::dec;
 use serde_json::json;
 use sqlx::PgPool;
@@ -85,7 +85,7 @@ async fn measurement_report_is_stored_without_becoming_the_estimate(pool: PgPool
     app.upload_document(&claim_id, build_report_pdf()).await;
 
     let mut connection = app.state.pool.acquire().await.unwrap();
-    let report = load_latest_report(&mut connection, claim_id.parse().unwrap()).await.unwrap();
+    let report = find_latest_report(&mut *connection, claim_id.parse().unwrap()).await.unwrap();
     assert_eq!(report.unwrap().measurements.valley_lf, Some(dec!(62)));
     let expected_overview = json!({ "area_sf": "2840", "pitch_rise": 8 });
     assert_eq!(app.list_documents(&claim_id).await[0]["report"], expected_overview);

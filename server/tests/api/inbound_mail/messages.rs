@@ -198,3 +198,15 @@ async fn bounce_from_another_address_leaves_the_claim_unchanged(pool: PgPool) {
 
     assert_eq!(after, before);
 }
+
+#[sqlx::test]
+async fn bounced_followup_restores_the_claim_as_it_was_before_the_followup(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_due_claim().await;
+    let expected_claim = app.get_claim(&claim_id).await;
+    app.create_followup(&claim_id, "email").await.expect_success();
+
+    app.deliver_mail(&claim_id, None, &build_delivery_report("failed", RECIPIENT)).await;
+
+    assert_eq!(app.get_claim(&claim_id).await, expected_claim);
+}

@@ -1,4 +1,6 @@
 use eavemark_dev::api_client::ApiResponse;
+use eavemark_dev::insurer_reply::build_revised_estimate;
+use eavemark_dev::samples::SampleEstimate;
 use eavemark_server::adapters::MailError;
 use serde_json::{Value, json};
 use sqlx::PgPool;
@@ -8,6 +10,11 @@ use crate::test_app::TestApp;
 
 async fn retry_revision(app: &TestApp, claim_id: &str, revision_id: &str) -> ApiResponse {
     app.client.post(&format!("/claims/{claim_id}/revisions/{revision_id}/retry"), Value::Null).await
+}
+
+async fn replace_estimate(app: &TestApp, claim_id: &str, estimate: SampleEstimate) {
+    let document_id = app.upload_document(claim_id, estimate.to_pdf()).await;
+    app.select_estimate(claim_id, &document_id).await.expect_success();
 }
 
 async fn close_claims(pool: &PgPool) {
@@ -180,4 +187,32 @@ async fn mark_as_sent_ignores_the_daily_cap(pool: PgPool) {
     let claim_id = create_claim_with_requests(&app, 5).await;
 
     assert_eq!(app.mark_counter_sent(&claim_id).await.body["state"], "sent");
+}
+
+#[sqlx::test]
+async fn send_is_refused_after_an_unreconciled_estimate_is_selected(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sendable_claim().await;
+    replace_estimate(&app, &claim_id, SampleEstimate::build_unreconciled()).await;
+
+    app.post_send(&claim_id, "key").await.assert_error(409, "baseline_unconfirmed");
+}
+
+#[sqlx::test]
+async fn send_is_refused_after_the_estimate_is_removed(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sendable_claim().await;
+    app.delete_document(&claim_id, &app.get_baseline_id(&claim_id).await).await.expect_success();
+
+    app.post_send(&claim_id, "key").await.assert_error(409, "baseline_missing");
+}
+
+#[sqlx::test]
+async fn revision_of_a_replaced_estimate_cannot_be_retried(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sendable_claim().await;
+    let revision_id = app.send_refused_counter(&claim_id).await;
+    replace_estimate(&app, &claim_id, build_revised_estimate()).await;
+
+    retry_revision(&app, &claim_id, &revision_id).await.assert_error(409, "revision_not_retryable");
 }
