@@ -20,11 +20,11 @@ create table claims (
     -- The status that reopening restores.
     previous_status claim_status not null default 'draft',
     finding_count integer not null default 0,
-    recoverable_total numeric(14, 2) not null default 0,
+    recoverable_total numeric(24, 2) not null default 0,
     -- What remains of the sent counter. Null while the current counter has not been sent.
-    ungranted_total numeric(14, 2),
-    approved_total numeric(14, 2) not null default 0,
-    collectible_total numeric(14, 2) not null default 0,
+    ungranted_total numeric(24, 2),
+    approved_total numeric(24, 2) not null default 0,
+    collectible_total numeric(24, 2) not null default 0,
     has_unread_reply boolean not null default false,
     has_due_followup boolean not null default false,
     opened_at timestamptz,

@@ -11,7 +11,7 @@ create table counter_revisions (
     number integer not null,
     language language not null,
     pdf_file_id uuid not null references files on delete cascade,
-    total numeric(14, 2) not null,
+    total numeric(24, 2) not null,
     -- The mail's four fields are null for a counter that was marked as sent.
     recipient text,
     message_id text,
@@ -54,10 +54,10 @@ create table revision_lines (
     counter_line_id uuid not null,
     description_en text not null,
     description_es text not null,
-    quantity numeric(14, 2) not null,
+    quantity numeric(24, 2) not null,
     unit text not null,
-    unit_price numeric(14, 2) not null,
-    total numeric(14, 2) not null,
+    unit_price numeric(24, 2) not null,
+    total numeric(24, 2) not null,
     payable_on_completion boolean not null,
     unique (revision_id, line_number)
 );

@@ -78,7 +78,7 @@ impl Claim {
     }
 
     /// Closing a claim does not undo its outcome.
-    fn get_status_before_closing(&self) -> ClaimStatus {
+    pub fn get_status_before_closing(&self) -> ClaimStatus {
         if self.status == ClaimStatus::Closed { self.previous_status } else { self.status }
     }
 

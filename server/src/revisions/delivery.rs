@@ -48,13 +48,10 @@ pub async fn record_sent(
 ) -> ApiResult<()> {
     revision.state = RevisionState::Sent;
     revision.sent_at = Some(now);
-    revision.previous_status = Some(claim.status);
+    revision.previous_status = Some(claim.get_status_before_closing());
     revision.previous_reminder_at = claim.next_reminder_at;
     queries::update_delivery(&mut *transaction, revision).await?;
-    // A claim that was closed while its mail was queued stays closed.
-    if claim.status != ClaimStatus::Closed {
-        claims::transition_claim(transaction, claim, ClaimEvent::Send, now).await?;
-    }
+    apply_mail_event(transaction, claim, ClaimEvent::Send, now).await?;
     comparisons::refresh_recovery(transaction, claim, now).await?;
     let details = EventDetails::Sent {
         revision_number: revision.number,
@@ -91,7 +88,25 @@ pub async fn record_bounce(
     {
         claim.sent_at = latest_sent.and_then(|sent| sent.sent_at);
         let event = ClaimEvent::Bounce { status, next_reminder_at: revision.previous_reminder_at };
-        claims::transition_claim(transaction, claim, event, now).await?;
+        apply_mail_event(transaction, claim, event, now).await?;
     }
     Ok(comparisons::refresh_recovery(transaction, claim, now).await?)
+}
+
+/// A claim that was closed while its mail was in transit stays closed, and reopens to the status
+/// that `event` gives it.
+async fn apply_mail_event(
+    transaction: &mut PgConnection,
+    claim: &mut Claim,
+    event: ClaimEvent,
+    now: OffsetDateTime,
+) -> ApiResult<()> {
+    let events = match claim.status {
+        ClaimStatus::Closed => vec![ClaimEvent::Reopen, event, ClaimEvent::Close],
+        _ => vec![event],
+    };
+    for event in events {
+        claims::transition_claim(transaction, claim, event, now).await?;
+    }
+    Ok(())
 }

@@ -17,10 +17,6 @@ async fn replace_estimate(app: &TestApp, claim_id: &str, estimate: SampleEstimat
     app.select_estimate(claim_id, &document_id).await.expect_success();
 }
 
-async fn close_claims(pool: &PgPool) {
-    sqlx::query("update claims set status = 'closed'").execute(pool).await.unwrap();
-}
-
 /// Returns a claim that has had `request_count` mail requests today.
 async fn create_claim_with_requests(app: &TestApp, request_count: i32) -> String {
     let claim_id = app.create_sendable_claim().await;
@@ -77,23 +73,36 @@ async fn send_is_refused_while_another_is_queued(pool: PgPool) {
 
 #[sqlx::test]
 async fn closed_claim_cannot_be_sent(pool: PgPool) {
-    let app = TestApp::new(pool.clone()).await;
+    let app = TestApp::new(pool).await;
     let claim_id = app.create_sendable_claim().await;
-    close_claims(&pool).await;
+    app.change_status(&claim_id, "closed").await.expect_success();
 
     app.post_send(&claim_id, "key").await.assert_error(409, "closed_claim_not_sendable");
 }
 
 #[sqlx::test]
 async fn claim_closed_while_its_mail_is_queued_stays_closed(pool: PgPool) {
-    let app = TestApp::new(pool.clone()).await;
+    let app = TestApp::new(pool).await;
     let claim_id = app.create_sendable_claim().await;
     app.post_send(&claim_id, "key").await.expect_success();
-    close_claims(&pool).await;
+    app.change_status(&claim_id, "closed").await.expect_success();
 
     app.run_jobs().await;
 
     assert_eq!(app.get_claim(&claim_id).await["status"], "closed");
+}
+
+#[sqlx::test]
+async fn claim_closed_while_its_mail_is_queued_reopens_as_sent(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_sendable_claim().await;
+    app.post_send(&claim_id, "key").await.expect_success();
+    app.change_status(&claim_id, "closed").await.expect_success();
+    app.run_jobs().await;
+
+    app.change_status(&claim_id, "reopened").await.expect_success();
+
+    assert_eq!(app.get_claim(&claim_id).await["status"], "sent");
 }
 
 #[sqlx::test]
