@@ -108,13 +108,14 @@ fn is_overprint(glyph: &PositionedGlyph, earlier_origin: Point) -> bool {
     glyph.origin.distance(earlier_origin) <= MAX_OVERPRINT_OFFSET_EM * glyph.font_size
 }
 
-/// Expands only ligatures: full normalization would also turn `1½` into `11⁄2`.
+/// Expands only ligatures: full normalization would also turn `1½` into `11⁄2`. Drops control
+/// characters, because PostgreSQL cannot store a NUL.
 fn join_glyphs(glyphs: &[PositionedGlyph]) -> String {
     let mut text = String::new();
     for character in glyphs.iter().flat_map(|glyph| glyph.text.chars()) {
         if LIGATURES.contains(&character) {
             decompose_compatible(character, |letter| text.push(letter));
-        } else {
+        } else if !character.is_control() {
             text.push(character);
         }
     }
@@ -129,4 +130,24 @@ fn is_strike(segment: &Segment, first_glyph: &PositionedGlyph, word_right: f64) 
         && [y0, y1]
             .iter()
             .all(|y| STRIKE_HEIGHT_EM.contains(&((origin.y - y) / first_glyph.font_size)))
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn control_character_in_a_glyph_is_dropped() {
+        let glyph = PositionedGlyph {
+            text: "a\0".into(),
+            origin: Point::ORIGIN,
+            advance: 5.0,
+            font_size: 10.0,
+            angle_degrees: 0,
+            color: None,
+            is_invisible: false,
+        };
+
+        assert_eq!(join_glyphs(&[glyph]), "a");
+    }
 }
