@@ -31,6 +31,9 @@ struct Arguments {
     /// Drop the database first.
     #[arg(long)]
     reset_database: bool,
+    /// Exit once the database exists, as the tests require.
+    #[arg(long)]
+    create_database_only: bool,
     /// Do not create the demo account.
     #[arg(long)]
     skip_demo: bool,
@@ -46,6 +49,9 @@ async fn main() -> anyhow::Result<()> {
     prepare_database(&arguments).await.context(
         "PostgreSQL is unreachable at DATABASE_URL. Start it, or set DATABASE_URL to its address",
     )?;
+    if arguments.create_database_only {
+        return Ok(());
+    }
 
     let http_address = SocketAddr::new(arguments.api_host, arguments.api_port);
     let config = create_dev_config(

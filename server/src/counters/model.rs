@@ -48,7 +48,7 @@ pub struct CounterLine {
     pub has_code_citation: bool,
     pub payable_on_completion: bool,
     pub included: bool,
-    /// Why the line was created excluded.
+    /// Why the line was excluded without the contractor's choice.
     #[schema(required)]
     pub exclusion_reason: Option<ExclusionReason>,
     /// Whether a reset would change the line.

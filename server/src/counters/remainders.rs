@@ -4,6 +4,7 @@ use std::collections::HashMap;
 
 use rust_decimal::Decimal;
 use sqlx::PgConnection;
+use supplement::ExclusionReason;
 use uuid::Uuid;
 
 use super::queries;
@@ -34,8 +35,11 @@ pub async fn reduce_to_remainders(
 fn apply_remainder(line: &mut StoredLine, remainder: Decimal) {
     let generated_quantity = line.finding.as_ref().map(|finding| finding.quantity);
     if remainder.is_zero() {
-        // The contractor marked it granted, but no estimate shows that, so its rule still fires.
-        line.edits = LineEdits { included: Some(false), ..LineEdits::default() };
+        line.edits = LineEdits {
+            included: Some(false),
+            exclusion_reason: Some(ExclusionReason::AlreadyGranted),
+            ..LineEdits::default()
+        };
         line.needs_review = false;
     } else if line.is_obsolete {
         // Only a quantity that the contractor typed outlives its rule, pending review.

@@ -2,7 +2,9 @@
 
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
-use supplement::{Finding, Language, LineKind, LocalizedText, Unit, calculate_line_total};
+use supplement::{
+    ExclusionReason, Finding, Language, LineKind, LocalizedText, Unit, calculate_line_total,
+};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -31,6 +33,7 @@ pub struct LineEdits {
     pub unit_price: Option<Decimal>,
     pub payable_on_completion: Option<bool>,
     pub included: Option<bool>,
+    pub exclusion_reason: Option<ExclusionReason>,
 }
 
 #[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize, ToSchema)]
@@ -62,7 +65,7 @@ impl TextByLanguage {
 impl LineEdits {
     /// Keeps only the choice to include or exclude the line.
     fn clear_content(&self) -> Self {
-        Self { included: self.included, ..Self::default() }
+        Self { included: self.included, exclusion_reason: self.exclusion_reason, ..Self::default() }
     }
 
     fn list_edited_languages(&self) -> Vec<Language> {
@@ -156,7 +159,9 @@ impl StoredLine {
                 .payable_on_completion
                 .unwrap_or(finding.is_some_and(|found| found.payable_on_completion)),
             included: self.is_included(),
-            exclusion_reason: finding.and_then(|found| found.exclusion_reason),
+            exclusion_reason: edits
+                .exclusion_reason
+                .or(finding.and_then(|found| found.exclusion_reason)),
             is_edited: self.is_edited(),
             review_reason: self.get_review_reason(),
             photo: finding.and_then(|found| found.photo),

@@ -51,6 +51,8 @@ pub enum ExclusionReason {
     CountedInWaste,
     /// On a 3-tab roof the item is usually cut from the field shingles.
     ThreeTabRoof,
+    /// The contractor marked it granted in an earlier supplement, but no estimate shows it.
+    AlreadyGranted,
 }
 
 /// `side` is set on a charge that covers only removal or only installation.

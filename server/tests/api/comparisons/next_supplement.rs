@@ -38,6 +38,18 @@ async fn next_supplement_omits_a_line_marked_approved_by_hand(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn line_marked_approved_by_hand_states_why_it_is_excluded(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_revised_claim().await;
+    app.set_granted_quantity(&claim_id, "High roof", "28.4").await.expect_success();
+
+    app.start_next_supplement(&claim_id).await;
+
+    let line = app.get_counter_line(&claim_id, "high_roof").await;
+    assert_eq!(line["exclusion_reason"], "already_granted");
+}
+
+#[sqlx::test]
 async fn next_supplement_adds_a_newly_found_item(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let claim_id = app.create_revised_claim().await;
