@@ -1,11 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { sendRequest } from '../../src/shared/api/httpClient';
 import { queryKeys } from '../../src/shared/query';
 import { useServices } from '../../src/shared/services';
-import { Button, Chip, SectionLabel } from '../../src/shared/ui';
+import { Button, ChipGroup, SectionLabel } from '../../src/shared/ui';
 import { FAKE_OUTCOMES, FakeStore, type FakeOutcome } from '../../test/fakes/FakeStore';
 
 export function CreditControls() {
@@ -43,16 +42,12 @@ function OutcomeChips({ store }: { store: FakeStore }) {
   return (
     <>
       <SectionLabel label="Outcome of the next purchase" />
-      <View className="flex-row flex-wrap gap-2">
-        {FAKE_OUTCOMES.map(outcome => (
-          <Chip
-            key={outcome}
-            label={outcome}
-            isSelected={outcome === selectedOutcome}
-            onPress={() => selectOutcome(outcome)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        options={FAKE_OUTCOMES}
+        getLabel={outcome => outcome}
+        isSelected={outcome => outcome === selectedOutcome}
+        onPress={selectOutcome}
+      />
     </>
   );
 }

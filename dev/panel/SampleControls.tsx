@@ -43,7 +43,10 @@ export function SampleControls() {
   const addition = useMutation({
     async mutationFn(sample: Sample) {
       const { claims } = await listClaims();
-      const claim = claims[0] ?? (await createClaim({ address: SAMPLE_ADDRESS }));
+      const [newestClaim] = claims.sort(
+        (first, second) => Date.parse(second.created_at) - Date.parse(first.created_at),
+      );
+      const claim = newestClaim ?? (await createClaim({ address: SAMPLE_ADDRESS }));
       const file = await uploadLocalFile(fileSystem, await downloadSample(sample));
       await createDocument(claim.id, { file_ids: [file.id] });
       await waitUntilParsed(claim.id);

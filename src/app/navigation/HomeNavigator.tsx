@@ -27,6 +27,8 @@ export function HomeNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height. iOS shows an enlarged label on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors['muted-foreground'],
         tabBarLabelStyle: { fontSize: 12, fontWeight: '600', lineHeight: 16 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },

@@ -23,7 +23,12 @@ export function StoredImage({ fileId, label, resizeMode, className }: StoredImag
       className={clsx('items-center justify-center overflow-hidden bg-muted', className)}
     >
       {file ? (
-        <Image source={{ uri: file.uri }} resizeMode={resizeMode} className="absolute inset-0" />
+        <Image
+          source={{ uri: file.uri }}
+          resizeMode={resizeMode}
+          resizeMethod="resize"
+          className="absolute inset-0"
+        />
       ) : (
         <Icon icon={ImageIcon} color="muted-foreground" />
       )}

@@ -20,7 +20,7 @@ export function ChipGroup<Option>({
   onPress,
 }: ChipGroupProps<Option>) {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View role={role === 'checkbox' ? 'group' : 'radiogroup'} className="flex-row flex-wrap gap-2">
       {options.map((option, index) => (
         <Chip
           key={index}

@@ -1,10 +1,17 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
 const MIN_FOOTER_PADDING = 12;
+
+/** For a scroll view that holds inputs. */
+export const FORM_SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  // The number keypads of iOS have no key that closes them.
+  keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
+} as const;
 
 /** A full-window screen, clear of the status bar and the keyboard. A claim's tabs share one. */
 export function Screen({ children }: PropsWithChildren) {
@@ -25,7 +32,7 @@ export function ScreenBody({ onRefresh, children }: ScreenBodyProps) {
   const refreshProps = usePullToRefresh(onRefresh);
   return (
     <ScrollView
-      keyboardShouldPersistTaps="handled"
+      {...FORM_SCROLL_PROPS}
       contentContainerClassName="grow gap-3 px-5 pb-10 pt-4"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
     >

@@ -24,27 +24,36 @@ export function TitleHeader({ title, trailing }: HeaderProps) {
   );
 }
 
+interface BackHeaderProps extends HeaderProps {
+  subtitle?: string;
+  /** Precedes the subtitle, which leaves the title the header's full width. */
+  badge?: ReactNode;
+}
+
 /** The header of a pushed screen. */
-export function BackHeader({ title, subtitle, trailing }: HeaderProps & { subtitle?: string }) {
+export function BackHeader({ title, subtitle, badge, trailing }: BackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="min-h-16 flex-row items-center gap-1 px-2 py-1">
+    <View className="min-h-16 flex-row items-center px-1 py-1">
       <IconButton
         icon={ChevronLeft}
         label={t('back')}
         variant="plain"
         onPress={navigation.goBack}
       />
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         <Text role="heading" variant="title" numberOfLines={1}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="muted-foreground" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <View className="flex-row items-center gap-1.5">
+          {badge}
+          {subtitle ? (
+            <Text variant="secondary" color="muted-foreground" numberOfLines={1} className="flex-1">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {trailing}
     </View>

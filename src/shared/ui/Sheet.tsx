@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { IconButton } from './IconButton';
 import { ScreenFooter } from './Screen';
 import { Text } from './Text';
@@ -17,17 +18,33 @@ type SheetProps = PropsWithChildren<{
   footer?: ReactNode;
   /** Makes the sheet ask before it closes. */
   hasUnsavedInput?: boolean;
+  /** Replaces the default question, which is about typed text. */
+  discardTitle?: string;
   onClose(): void;
 }>;
 
-/** A bottom sheet. It is open while mounted, so that its form starts fresh each time. */
-export function Sheet({ title, footer, hasUnsavedInput, onClose, children }: SheetProps) {
+/**
+ * A bottom sheet. It is open while mounted, so that its form starts fresh each time. A sheet that
+ * opens from another must be its child: iOS cannot present one modal while it dismisses another.
+ */
+export function Sheet({
+  title,
+  footer,
+  hasUnsavedInput,
+  discardTitle,
+  onClose,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = () => (hasUnsavedInput ? setIsConfirmingClose(true) : onClose());
   const actions = isConfirmingClose ? (
-    <DiscardActions onDiscard={onClose} onCancel={() => setIsConfirmingClose(false)} />
+    <DiscardActions
+      title={discardTitle ?? t('discard.title')}
+      onDiscard={onClose}
+      onCancel={() => setIsConfirmingClose(false)}
+    />
   ) : (
     footer
   );
@@ -75,27 +92,23 @@ export function Sheet({ title, footer, hasUnsavedInput, onClose, children }: She
   );
 }
 
-function DiscardActions({ onDiscard, onCancel }: { onDiscard(): void; onCancel(): void }) {
+interface DiscardActionsProps {
+  title: string;
+  onDiscard(): void;
+  onCancel(): void;
+}
+
+function DiscardActions({ title, onDiscard, onCancel }: DiscardActionsProps) {
   const { t } = useTranslation();
   return (
     <>
       <Text role="alert" variant="bodyStrong" className="text-center">
-        {t('discard.title')}
+        {title}
       </Text>
-      <View className="flex-row gap-2">
-        <Button
-          label={t('discard.confirm')}
-          variant="destructive"
-          className="flex-1"
-          onPress={onDiscard}
-        />
-        <Button
-          label={t('discard.cancel')}
-          variant="secondary"
-          className="flex-1"
-          onPress={onCancel}
-        />
-      </View>
+      <ButtonRow>
+        <Button label={t('discard.confirm')} variant="destructive" onPress={onDiscard} />
+        <Button label={t('discard.cancel')} variant="secondary" onPress={onCancel} />
+      </ButtonRow>
     </>
   );
 }

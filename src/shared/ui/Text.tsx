@@ -29,17 +29,24 @@ const COLOR_CLASSES = {
 /** WCAG asks for 200%. Above that, a row of two controls no longer fits a phone. */
 export const MAX_FONT_SCALE = 2;
 
+/** Display sizes grow less, as the system's own do, so that a six-figure amount keeps one line. */
+const DISPLAY_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  mainAmount: 1.2,
+  screenTitle: 1.5,
+};
+
+type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: TextVariant;
   color?: TextColor;
 }
 
 export function Text({ variant = 'body', color = 'foreground', className, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={DISPLAY_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
       {...props}
     />

@@ -1,6 +1,7 @@
 export * from './AmountPanel';
 export * from './Badge';
 export * from './Button';
+export * from './ButtonRow';
 export * from './Card';
 export * from './Chip';
 export * from './ChipGroup';

@@ -26,8 +26,8 @@ export function ClaimCard({ claim, onPress }: { claim: Claim; onPress(): void })
       className={clsx(CARD_CLASS, 'mx-5 gap-2.5 p-4 active:opacity-70')}
     >
       <View>
-        <View className="flex-row items-start gap-3">
-          <Text variant="title" className="flex-1" numberOfLines={2}>
+        <View className="flex-row items-start gap-2">
+          <Text variant="title" className="flex-1" numberOfLines={3}>
             {street}
           </Text>
           <StatusBadge status={claim.status} />

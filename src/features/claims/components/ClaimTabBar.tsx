@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useCallback, useEffect, useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -22,9 +22,10 @@ export function ClaimTabBar({ state, navigation }: BottomTabBarProps) {
   // The tab before the active one stays in view, which shows that the bar scrolls.
   const hiddenTabs = tabs.slice(0, Math.max(state.index - 1, 0));
   const scrollOffset = hiddenTabs.reduce((sum, tab) => sum + (tabWidths[tab] ?? 0), 0);
-  useEffect(() => {
+  const scrollToActiveTab = useCallback(() => {
     scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
   }, [scrollOffset, isMotionReduced]);
+  useEffect(scrollToActiveTab, [scrollToActiveTab]);
 
   return (
     <View className="border-b border-border">
@@ -34,6 +35,7 @@ export function ClaimTabBar({ state, navigation }: BottomTabBarProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="px-2.5"
+        onLayout={scrollToActiveTab}
       >
         {tabs.map((tab, index) => {
           const isActive = index === state.index;

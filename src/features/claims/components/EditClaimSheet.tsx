@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import type { PropsWithChildren } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +9,13 @@ import { FormTextField } from '../../../shared/forms';
 import { Button, Sheet } from '../../../shared/ui';
 import { useEditClaimForm } from '../hooks/useEditClaimForm';
 
-interface EditClaimSheetProps {
+interface EditClaimSheetProps extends PropsWithChildren {
   claim: Claim;
   onDelete?(): void;
   onClose(): void;
 }
 
-export function EditClaimSheet({ claim, onDelete, onClose }: EditClaimSheetProps) {
+export function EditClaimSheet({ claim, onDelete, onClose, children }: EditClaimSheetProps) {
   const { t } = useTranslation(['claims', 'common']);
   const { form, hasUnsavedInput, isSaving, saveClaim } = useEditClaimForm(claim, onClose);
   const isOpened = claim.opened_at !== null;
@@ -53,6 +54,7 @@ export function EditClaimSheet({ claim, onDelete, onClose }: EditClaimSheetProps
           onPress={onDelete}
         />
       )}
+      {children}
     </Sheet>
   );
 }

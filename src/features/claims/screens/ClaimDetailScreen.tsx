@@ -11,7 +11,7 @@ import { CurrentClaimContext } from '../hooks/useCurrentClaim';
 
 /** The claim's header, above the tab navigator in `children`. */
 export function ClaimDetailScreen({ children }: PropsWithChildren) {
-  const { t } = useTranslation('claims');
+  const { t } = useTranslation(['claims', 'common']);
   const model = useClaimDetailScreen();
   const claim = model.claimQuery.data;
   if (!claim) {
@@ -29,36 +29,35 @@ export function ClaimDetailScreen({ children }: PropsWithChildren) {
       <BackHeader
         title={street}
         subtitle={joinDetails(claim.carrier_name, claim.claim_number) || locality}
+        badge={<StatusBadge status={claim.status} />}
         trailing={
-          <>
-            <StatusBadge status={claim.status} />
-            <IconButton
-              icon={EllipsisVertical}
-              label={t('edit.title')}
-              variant="plain"
-              onPress={() => model.setOpenSheet('edit')}
-            />
-          </>
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('edit.title')}
+            variant="plain"
+            onPress={() => model.setOpenSheet('edit')}
+          />
         }
       />
       <CurrentClaimContext value={claim}>{children}</CurrentClaimContext>
-      {model.openSheet === 'edit' && (
+      {model.openSheet && (
         <EditClaimSheet
           claim={claim}
           onDelete={() => model.setOpenSheet('delete')}
           onClose={model.closeSheet}
-        />
-      )}
-      {model.openSheet === 'delete' && (
-        <ConfirmSheet
-          title={t('delete.title')}
-          message={t('delete.message', { street })}
-          confirmLabel={t('delete.action')}
-          isDestructive
-          isPending={model.isDeleting}
-          onConfirm={model.deleteClaim}
-          onClose={model.closeSheet}
-        />
+        >
+          {model.openSheet === 'delete' && (
+            <ConfirmSheet
+              title={t('delete.title')}
+              message={t('delete.message', { street })}
+              confirmLabel={t('common:confirmDelete')}
+              isDestructive
+              isPending={model.isDeleting}
+              onConfirm={model.deleteClaim}
+              onClose={() => model.setOpenSheet('edit')}
+            />
+          )}
+        </EditClaimSheet>
       )}
     </Screen>
   );

@@ -42,7 +42,7 @@ test('deleting a claim returns to the list without it', async () => {
   await pressButton('Delete claim');
   stubClaims([]);
 
-  await pressButton('Delete claim');
+  await pressButton('Yes, delete');
 
   expect(await screen.findByText('No claims yet')).toBeOnTheScreen();
 });

@@ -30,28 +30,28 @@ export function LineCard({ line, isReadOnly, onIncludedChange, onEdit }: LineCar
       onPress={onEdit}
       className={clsx(CARD_CLASS, 'mb-3 gap-2 px-4 pb-1.5 pt-3 active:opacity-70')}
     >
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1 pt-0.5">
-          <Text variant="title" color={color}>
-            {description}
-          </Text>
-          <Text variant="secondary" color="muted-foreground">
-            {formatCalculation(line)}
-          </Text>
-        </View>
+      <View className="flex-row items-center gap-3">
+        <Text variant="title" color={color} className="flex-1">
+          {description}
+        </Text>
         {isReadOnly ? (
           <Badge
             label={t(line.included ? 'included' : 'excluded')}
             tone={line.included ? 'success' : 'neutral'}
           />
         ) : (
-          <Toggle
-            label={t('includeLine', { description })}
-            isOn={line.included}
-            onChange={onIncludedChange}
-          />
+          <View className="-my-2">
+            <Toggle
+              label={t('includeLine', { description })}
+              isOn={line.included}
+              onChange={onIncludedChange}
+            />
+          </View>
         )}
       </View>
+      <Text variant="secondary" color="muted-foreground" className="-mt-1.5">
+        {formatCalculation(line)}
+      </Text>
       <LineFlags line={line} />
       <LineNotice line={line} />
       <View className="rounded-input bg-muted p-3">

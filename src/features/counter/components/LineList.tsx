@@ -16,8 +16,10 @@ export function LineList({ counter, model }: { counter: Counter; model: CounterM
       sections={model.groups}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
-        <View className="min-h-9 flex-row items-center justify-between gap-3 px-5 pb-1">
-          <SectionLabel label={t(`groups.${section.key}`)} />
+        <View className="min-h-9 flex-row flex-wrap-reverse items-center gap-x-3 content-center px-5 pb-1">
+          <View className="shrink grow basis-24">
+            <SectionLabel label={t(`groups.${section.key}`)} />
+          </View>
           {section.key === model.groups[0].key && (
             <Button
               label={t('addLine')}

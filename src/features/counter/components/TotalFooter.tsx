@@ -16,21 +16,16 @@ export function TotalFooter({ counter, isOutdated, onNext }: TotalFooterProps) {
   const { t } = useTranslation('counter');
   return (
     <ScreenFooter>
-      <View className="flex-row items-center gap-3">
-        <View accessible aria-live="polite" aria-busy={isOutdated} className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View accessible aria-live="polite" aria-busy={isOutdated} className="max-w-full grow">
           <Text variant="secondary" color="muted-foreground">
             {t('includedCount', { included: counter.included_count, count: counter.lines.length })}
           </Text>
-          <Text
-            variant="heading"
-            color={isOutdated ? 'muted-foreground' : 'foreground'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text variant="heading" color={isOutdated ? 'muted-foreground' : 'foreground'}>
             {formatMoney(counter.recoverable_total)}
           </Text>
         </View>
-        <Button label={t('next')} className="max-w-[55%]" onPress={onNext} />
+        <Button label={t('next')} className="max-w-full grow !px-2" onPress={onNext} />
       </View>
     </ScreenFooter>
   );

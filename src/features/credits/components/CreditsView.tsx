@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 import { HistoryRow } from './HistoryRow';
 import { PackList } from './PackList';
 import { SectionError, SectionSkeleton } from './SectionStates';
-import { AmountPanel, Card, QueryView, SectionLabel, Text } from '../../../shared/ui';
+import { AmountPanel, Card, CardListItem, QueryView, SectionLabel, Text } from '../../../shared/ui';
 import type { CreditsModel } from '../hooks/useCreditsScreen';
 
 /** The balance and the packs, as the header of the virtualized history. */
@@ -22,7 +22,9 @@ export function CreditsView({
         <FlatList
           data={entries}
           renderItem={({ item, index }) => (
-            <HistoryRow entry={item} isFirst={index === 0} isLast={index === entries.length - 1} />
+            <CardListItem index={index} itemCount={entries.length}>
+              <HistoryRow entry={item} />
+            </CardListItem>
           )}
           ListHeaderComponent={
             <View className="gap-3 pb-3">

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,25 +8,10 @@ import { formatPrice } from '../domain/formatPrice';
 
 const STATUS_TONES = { pending: 'warning', succeeded: 'success', failed: 'destructive' } as const;
 
-interface HistoryRowProps {
-  entry: CreditHistoryEntry;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-/** Each row draws its part of the card, because a virtualized list has no common parent. */
-export function HistoryRow({ entry, isFirst, isLast }: HistoryRowProps) {
+export function HistoryRow({ entry }: { entry: CreditHistoryEntry }) {
   const { t } = useTranslation('credits');
   return (
-    <View
-      accessible
-      role="listitem"
-      className={clsx(
-        'border-x border-b border-border bg-card px-4',
-        isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card',
-      )}
-    >
+    <View accessible role="listitem">
       {entry.kind === 'purchase' && <PurchaseRow purchase={entry} />}
       {entry.kind === 'spend' && (
         <DeductionRow

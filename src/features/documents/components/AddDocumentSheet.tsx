@@ -36,6 +36,7 @@ export function AddDocumentSheet({ isPhotosOnly, onUpload, onClose }: AddDocumen
       title={t('title')}
       footer={pageCount > 0 && footer}
       hasUnsavedInput={pageCount > 0}
+      discardTitle={t('discardTitle')}
       onClose={onClose}
     >
       {model.deniedPermission && (

@@ -1,12 +1,11 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SmsLinkActions } from './SmsLinkActions';
 import { Language, LinkChannel, type Claim } from '../../../shared/api';
 import { EMAIL_INPUT_PROPS, FormTextField } from '../../../shared/forms';
 import { LANGUAGE_NAMES } from '../../../shared/i18n';
-import { Button, Chip, Notice, Sheet, Text } from '../../../shared/ui';
+import { Button, ChipGroup, Notice, Sheet, Text } from '../../../shared/ui';
 import { useClientRequestForm } from '../hooks/useClientRequestForm';
 
 export function ClientRequestSheet({ claim, onClose }: { claim: Claim; onClose(): void }) {
@@ -46,16 +45,12 @@ export function ClientRequestSheet({ claim, onClose }: { claim: Claim; onClose()
       onClose={onClose}
     >
       <Text color="muted-foreground">{t('request.explanation')}</Text>
-      <View role="radiogroup" className="flex-row flex-wrap gap-2">
-        {Object.values(LinkChannel).map(channel => (
-          <Chip
-            key={channel}
-            label={t(`request.channel.${channel}`)}
-            isSelected={channel === model.channel}
-            onPress={() => form.setValue('channel', channel)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        options={Object.values(LinkChannel)}
+        getLabel={channel => t(`request.channel.${channel}`)}
+        isSelected={channel => channel === model.channel}
+        onPress={channel => form.setValue('channel', channel)}
+      />
       {model.channel === 'sms' && (
         <FormTextField
           control={form.control}
@@ -72,17 +67,15 @@ export function ClientRequestSheet({ claim, onClose }: { claim: Claim; onClose()
           {...EMAIL_INPUT_PROPS}
         />
       )}
-      <Text variant="secondaryStrong">{t('request.language')}</Text>
-      <View role="radiogroup" className="-mt-1.5 flex-row flex-wrap gap-2">
-        {Object.values(Language).map(language => (
-          <Chip
-            key={language}
-            label={LANGUAGE_NAMES[language]}
-            isSelected={language === model.language}
-            onPress={() => form.setValue('language', language)}
-          />
-        ))}
-      </View>
+      <Text variant="secondaryStrong" className="-mb-1.5">
+        {t('request.language')}
+      </Text>
+      <ChipGroup
+        options={Object.values(Language)}
+        getLabel={language => LANGUAGE_NAMES[language]}
+        isSelected={language => language === model.language}
+        onPress={language => form.setValue('language', language)}
+      />
     </Sheet>
   );
 }

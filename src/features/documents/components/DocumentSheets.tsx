@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AddDocumentSheet } from './AddDocumentSheet';
 import { ClientRequestSheet } from './ClientRequestSheet';
 import type { Document } from '../../../shared/api';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { CardList, ConfirmSheet, ListRow, Sheet } from '../../../shared/ui';
 import { getDocumentTitle } from '../domain/documentTitle';
 import type { DocumentsModel } from '../hooks/useDocumentsScreen';
@@ -33,7 +34,7 @@ export function DocumentSheets({ model }: { model: DocumentsModel }) {
     case 'actions':
       return <ActionSheet document={openSheet.document} model={model} />;
     case 'remove':
-      return <RemovalSheet document={openSheet.document} model={model} />;
+      return <RemovalSheet document={openSheet.document} model={model} onClose={closeSheet} />;
     default:
       return null;
   }
@@ -41,6 +42,7 @@ export function DocumentSheets({ model }: { model: DocumentsModel }) {
 
 function ActionSheet({ document, model }: DocumentSheetProps) {
   const { t } = useTranslation('documents', { keyPrefix: 'actions' });
+  const removal = useDisclosure();
   return (
     <Sheet title={getDocumentTitle(document)} onClose={model.closeSheet}>
       <CardList>
@@ -53,30 +55,26 @@ function ActionSheet({ document, model }: DocumentSheetProps) {
         )}
         <ListRow icon={FileSearch} title={t('view')} onPress={() => model.showOriginal(document)} />
         {!document.is_frozen && (
-          <ListRow
-            icon={Trash}
-            tone="destructive"
-            title={t('remove')}
-            onPress={() => model.setOpenSheet({ name: 'remove', document })}
-          />
+          <ListRow icon={Trash} tone="destructive" title={t('remove')} onPress={removal.open} />
         )}
       </CardList>
+      {removal.isOpen && <RemovalSheet document={document} model={model} onClose={removal.close} />}
     </Sheet>
   );
 }
 
-function RemovalSheet({ document, model }: DocumentSheetProps) {
-  const { t } = useTranslation('documents');
+function RemovalSheet({ document, model, onClose }: DocumentSheetProps & { onClose(): void }) {
+  const { t } = useTranslation(['documents', 'common']);
   const title = getDocumentTitle(document);
   return (
     <ConfirmSheet
       title={t('remove.title')}
       message={t(model.isInUse(document) ? 'remove.inUseMessage' : 'remove.message', { title })}
-      confirmLabel={t('actions.remove')}
+      confirmLabel={t('common:confirmRemove')}
       isDestructive
       isPending={model.isRemoving}
       onConfirm={() => model.removeDocument(document)}
-      onClose={model.closeSheet}
+      onClose={onClose}
     />
   );
 }

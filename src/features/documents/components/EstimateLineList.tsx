@@ -9,7 +9,7 @@ import { EstimateSummaryCard } from './EstimateSummaryCard';
 import { ReconciliationNotice } from './ReconciliationNotice';
 import type { EstimateReview, EstimateSection } from '../../../shared/api';
 import { formatMoney, joinDetails } from '../../../shared/format';
-import { Badge, Button, Notice, SectionLabel, Text } from '../../../shared/ui';
+import { Badge, Button, CardListItem, Notice, SectionLabel, Text } from '../../../shared/ui';
 import type { LineTarget } from '../hooks/useEstimateLineForm';
 
 interface EstimateLineListProps {
@@ -38,13 +38,15 @@ export function EstimateLineList({ review, onEdit }: EstimateLineListProps) {
         <SectionHeader title={section.title} section={section} />
       )}
       renderItem={({ item, index, section }) => (
-        <EstimateLineRow
-          line={item}
-          isFirst={index === 0}
-          isLast={index === section.lines.length - 1}
-          isDisabled={isFrozen}
-          onPress={() => onEdit({ section: section.path, line: item })}
-        />
+        <View className="px-5">
+          <CardListItem index={index} itemCount={section.lines.length}>
+            <EstimateLineRow
+              line={item}
+              isDisabled={isFrozen}
+              onPress={() => onEdit({ section: section.path, line: item })}
+            />
+          </CardListItem>
+        </View>
       )}
       renderSectionFooter={({ section }) =>
         isFrozen ? null : (

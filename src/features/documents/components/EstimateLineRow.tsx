@@ -10,20 +10,11 @@ import { Badge, Text } from '../../../shared/ui';
 
 interface EstimateLineRowProps {
   line: EstimateLine;
-  isFirst: boolean;
-  isLast: boolean;
   isDisabled: boolean;
   onPress(): void;
 }
 
-/** The list is virtualized, so each row draws its own part of the section's card. */
-export function EstimateLineRow({
-  line,
-  isFirst,
-  isLast,
-  isDisabled,
-  onPress,
-}: EstimateLineRowProps) {
+export function EstimateLineRow({ line, isDisabled, onPress }: EstimateLineRowProps) {
   const { t } = useTranslation('documents');
   const quantity = `${formatQuantity(line.quantity)} ${line.unit}`;
   return (
@@ -31,11 +22,7 @@ export function EstimateLineRow({
       role="button"
       disabled={isDisabled}
       onPress={onPress}
-      className={clsx(
-        'mx-5 flex-row gap-2 border-x border-t border-border bg-card px-4 py-3 active:opacity-70',
-        isFirst && 'rounded-t-card',
-        isLast && 'rounded-b-card border-b',
-      )}
+      className="flex-row gap-2 py-3 active:opacity-70"
     >
       <Text variant="secondaryStrong" color="muted-foreground" className="min-w-5">
         {line.line_no}

@@ -19,19 +19,6 @@ export function EstimateLineSheet({ document, target, onClose }: EstimateLineShe
   const { t } = useTranslation(['documents', 'common']);
   const model = useEstimateLineForm(document, target, onClose);
   const { line } = target;
-  if (line && model.deletionPrompt.isOpen) {
-    return (
-      <ConfirmSheet
-        title={t('line.confirmDelete')}
-        message={line.description}
-        confirmLabel={t('line.delete')}
-        isDestructive
-        isPending={model.isDeleting}
-        onConfirm={() => model.deleteLine(line.id)}
-        onClose={model.deletionPrompt.close}
-      />
-    );
-  }
   return (
     <Sheet
       title={t(line ? 'line.edit' : 'line.add')}
@@ -49,6 +36,17 @@ export function EstimateLineSheet({ document, target, onClose }: EstimateLineShe
           icon={Trash}
           variant="destructive"
           onPress={model.deletionPrompt.open}
+        />
+      )}
+      {line && model.deletionPrompt.isOpen && (
+        <ConfirmSheet
+          title={t('line.confirmDelete')}
+          message={line.description}
+          confirmLabel={t('common:confirmDelete')}
+          isDestructive
+          isPending={model.isDeleting}
+          onConfirm={() => model.deleteLine(line.id)}
+          onClose={model.deletionPrompt.close}
         />
       )}
     </Sheet>

@@ -1,9 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Notice } from '../../../shared/ui';
+import { Button, ButtonRow, Notice } from '../../../shared/ui';
 
 export interface FailureActions {
   onTakePhotos(): void;
@@ -19,22 +18,15 @@ export function FailureNotice({
   return (
     <>
       <Notice tone="destructive" title={t('failure.title')} message={cause} />
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button
           label={t('upload.camera')}
           icon={Camera}
           variant="secondary"
-          className="grow"
           onPress={onTakePhotos}
         />
-        <Button
-          label={t('actions.remove')}
-          icon={Trash}
-          variant="secondary"
-          className="grow"
-          onPress={onRemove}
-        />
-      </View>
+        <Button label={t('actions.remove')} icon={Trash} variant="secondary" onPress={onRemove} />
+      </ButtonRow>
     </>
   );
 }

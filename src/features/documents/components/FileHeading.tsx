@@ -18,14 +18,16 @@ export function FileHeading({ icon, tone, title, subtitle, trailing }: FileHeadi
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="bodyStrong" numberOfLines={2} className="shrink grow basis-32">
+            {title}
+          </Text>
+          {trailing}
+        </View>
         <Text variant="secondary" color="muted-foreground">
           {subtitle}
         </Text>
       </View>
-      {trailing}
     </View>
   );
 }

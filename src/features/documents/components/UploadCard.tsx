@@ -2,12 +2,11 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Upload from 'lucide-react-native/icons/upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FailureNotice, type FailureActions } from './FailureNotice';
 import { FileHeading } from './FileHeading';
 import { getErrorMessage, isConnectionError, isRefusal } from '../../../shared/api';
-import { Button, Card, ProgressBar } from '../../../shared/ui';
+import { Button, ButtonRow, Card, ProgressBar } from '../../../shared/ui';
 import { isImageType } from '../domain/documentTitle';
 import type { DocumentUpload } from '../hooks/useDocumentUploads';
 
@@ -48,20 +47,10 @@ export function UploadCard({ upload, onRetry, ...failureActions }: UploadCardPro
         title={title}
         subtitle={getErrorMessage(error)}
       />
-      <View className="flex-row gap-2">
-        <Button
-          label={t('common:retry')}
-          variant="secondary"
-          className="flex-1"
-          onPress={onRetry}
-        />
-        <Button
-          label={t('actions.remove')}
-          variant="secondary"
-          className="flex-1"
-          onPress={failureActions.onRemove}
-        />
-      </View>
+      <ButtonRow>
+        <Button label={t('common:retry')} variant="secondary" onPress={onRetry} />
+        <Button label={t('actions.remove')} variant="secondary" onPress={failureActions.onRemove} />
+      </ButtonRow>
     </Card>
   );
 }

@@ -89,7 +89,7 @@ test('a document is removed after confirmation', async () => {
   await screen.findByText('Remove this document?');
   stubDocuments([]);
 
-  await pressButton('Remove');
+  await pressButton('Yes, remove');
 
   expect(await screen.findByText('Add the insurer’s estimate')).toBeOnTheScreen();
 });

@@ -78,7 +78,7 @@ test('a line is deleted after confirmation', async () => {
   await pressButton(/Valley metal/);
   await pressButton('Delete line');
 
-  await pressButton('Delete line');
+  await pressButton('Yes, delete');
 
   await waitUntilSheetCloses();
   expect(listRequestBodies('DELETE', `${PATH}/lines/line-6`)).toHaveLength(1);

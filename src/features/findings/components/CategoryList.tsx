@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RULE_ICONS } from './ruleIcons';
 import type { FindingCategory } from '../../../shared/api';
-import { CardList, Icon, ListRow, Text } from '../../../shared/ui';
+import { CardList, Icon, ListRow } from '../../../shared/ui';
 
 interface CategoryListProps {
   categories: FindingCategory[];
@@ -21,14 +21,8 @@ export function CategoryList({ categories, onSelect }: CategoryListProps) {
           key={rule}
           icon={rule ? RULE_ICONS[rule] : PencilLine}
           title={t(`categories.${rule ?? 'manual'}`)}
-          trailing={
-            <>
-              <Text variant="secondary" color="muted-foreground">
-                {t('lineCount', { count: line_count })}
-              </Text>
-              {!onSelect && <Icon icon={Lock} color="muted-foreground" size={16} />}
-            </>
-          }
+          value={t('lineCount', { count: line_count })}
+          trailing={!onSelect && <Icon icon={Lock} color="muted-foreground" size={16} />}
           onPress={onSelect}
         />
       ))}

@@ -25,7 +25,13 @@ export function FindingsFooter({ findings, model }: { findings: Findings; model:
   const { creditBalance, isPending } = model.opening;
   return (
     <ScreenFooter>
-      <Button label={t('open')} icon={LockOpen} isPending={isPending} onPress={model.requestOpen} />
+      <Button
+        label={t('open')}
+        icon={LockOpen}
+        variant={findings.finding_count > 0 ? 'primary' : 'secondary'}
+        isPending={isPending}
+        onPress={model.requestOpen}
+      />
       {creditBalance !== undefined && (
         <Text variant="secondary" color="muted-foreground" className="text-center">
           {t('balance', { count: creditBalance })}

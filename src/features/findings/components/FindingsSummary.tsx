@@ -1,6 +1,7 @@
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CategoryList } from './CategoryList';
 import { RecoverablePanel } from './RecoverablePanel';
@@ -23,17 +24,15 @@ export function FindingsSummary({ findings, model }: { findings: Findings; model
         />
       )}
       {findings.finding_count === 0 ? (
-        <EmptyState
-          icon={SearchCheck}
-          title={t(model.isOpened ? 'noLines.title' : 'noFindings.title')}
-          message={t(model.isOpened ? 'noLines.message' : 'noFindings.message')}
-        >
-          <Button
-            label={t('reviewAnswers')}
-            variant="secondary"
-            onPress={() => model.showTab('RoofQuestions')}
-          />
-        </EmptyState>
+        <View className="-mx-5 -my-4 grow">
+          <EmptyState
+            icon={SearchCheck}
+            title={t(model.isOpened ? 'noLines.title' : 'noFindings.title')}
+            message={t(model.isOpened ? 'noLines.message' : 'noFindings.message')}
+          >
+            <Button label={t('reviewAnswers')} onPress={() => model.showTab('RoofQuestions')} />
+          </EmptyState>
+        </View>
       ) : (
         <>
           <RecoverablePanel findings={findings} />

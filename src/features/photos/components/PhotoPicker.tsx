@@ -1,11 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { PermissionNotice, useFilePicker } from '../../../shared/files';
 import type { FilePicker, LocalFile } from '../../../shared/services';
-import { Button } from '../../../shared/ui';
+import { Button, ButtonRow } from '../../../shared/ui';
 
 interface PhotoPickerProps {
   shotLabel: string;
@@ -27,12 +26,11 @@ export function PhotoPicker({ shotLabel, isRetake, onPick }: PhotoPickerProps) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button
           label={cameraLabel}
           accessibilityLabel={`${cameraLabel}: ${shotLabel}`}
           icon={Camera}
-          className="grow"
           onPress={() => pickPhoto(picker => picker.takePhoto())}
         />
         <Button
@@ -40,10 +38,9 @@ export function PhotoPicker({ shotLabel, isRetake, onPick }: PhotoPickerProps) {
           accessibilityLabel={`${t('attach')}: ${shotLabel}`}
           icon={ImageIcon}
           variant="secondary"
-          className="grow"
           onPress={() => pickPhoto(picker => picker.pickPhotos({ allowsMultiple: false }))}
         />
-      </View>
+      </ButtonRow>
       {deniedPermission && (
         <PermissionNotice
           permission={deniedPermission}

@@ -18,28 +18,26 @@ interface PhotoSheetProps {
 }
 
 export function PhotoSheet({ entry, isRemoving, onPick, onRemove, onClose }: PhotoSheetProps) {
-  const { t } = useTranslation('photos');
+  const { t } = useTranslation(['photos', 'common']);
   const language = getCurrentLanguage();
   const confirmation = useDisclosure();
-  if (confirmation.isOpen) {
-    return (
-      <ConfirmSheet
-        title={t('remove.title')}
-        message={t('remove.message')}
-        confirmLabel={t('remove.action')}
-        isDestructive
-        isPending={isRemoving}
-        onConfirm={onRemove}
-        onClose={confirmation.close}
-      />
-    );
-  }
   return (
     <Sheet title={entry.label[language]} onClose={onClose}>
       <ShotImage entry={entry} resizeMode="contain" className="aspect-[4/3] w-full rounded-card" />
       <Text color="muted-foreground">{entry.instruction[language]}</Text>
       <PhotoPicker shotLabel={entry.label[language]} isRetake onPick={onPick} />
       <Button label={t('remove.action')} icon={Trash} variant="link" onPress={confirmation.open} />
+      {confirmation.isOpen && (
+        <ConfirmSheet
+          title={t('remove.title')}
+          message={t('remove.message')}
+          confirmLabel={t('common:confirmRemove')}
+          isDestructive
+          isPending={isRemoving}
+          onConfirm={onRemove}
+          onClose={confirmation.close}
+        />
+      )}
     </Sheet>
   );
 }

@@ -22,8 +22,8 @@ export function ShotCard({ entry, onPick, onDismissRefusal }: ShotCardProps) {
   return (
     <Card>
       <View className="gap-1">
-        <View className="flex-row items-start gap-2">
-          <Text role="heading" variant="title" className="flex-1">
+        <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+          <Text role="heading" variant="title" className="shrink grow basis-44">
             {entry.label[language]}
           </Text>
           <View accessible aria-label={t('supportedTotal', { amount })}>

@@ -21,6 +21,7 @@ export function ShotImage({ entry, resizeMode, className }: ShotImageProps) {
           alt={label}
           source={{ uri: entry.queuedFile.uri }}
           resizeMode={resizeMode}
+          resizeMethod="resize"
           className="absolute inset-0"
         />
       </View>

@@ -97,7 +97,7 @@ test('a removed photo is needed again', async () => {
   await pressButton('Remove photo');
   stubRequirements([NEEDED_VALLEY]);
 
-  await pressButton('Remove photo');
+  await pressButton('Yes, remove');
 
   expect(await screen.findByText('0 of 1 photo')).toBeOnTheScreen();
 });

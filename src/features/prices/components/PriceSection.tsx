@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Price } from '../../../shared/api';
 import { formatMoney } from '../../../shared/format';
 import { getCurrentLanguage } from '../../../shared/i18n';
-import { CardList, ListRow, SectionLabel, Text } from '../../../shared/ui';
+import { CardList, ListRow, SectionLabel } from '../../../shared/ui';
 
 interface PriceSectionProps {
   label: string;
@@ -25,11 +25,7 @@ export function PriceSection({ label, prices, onEdit }: PriceSectionProps) {
             key={price.key}
             title={price.name[getCurrentLanguage()]}
             subtitle={t(`perUnit.${price.unit}`)}
-            trailing={
-              <Text variant="bodyStrong" color={price.saved_price ? 'link' : 'muted-foreground'}>
-                {formatMoney(price.saved_price ?? price.default_price)}
-              </Text>
-            }
+            amount={formatMoney(price.saved_price ?? price.default_price)}
             onPress={() => onEdit(price)}
           />
         ))}

@@ -14,11 +14,13 @@ import { useRoofFormContext } from '../hooks/useRoofForm';
 type QuestionGroupProps = PropsWithChildren<{
   icon: LucideIcon;
   title: string;
+  /** Replaces the count of answers. */
+  summary?: string;
   fields: readonly RoofField[];
 }>;
 
 /** Optional questions, collapsed until the user expands them or one of them has an error. */
-export function QuestionGroup({ icon, title, fields, children }: QuestionGroupProps) {
+export function QuestionGroup({ icon, title, summary, fields, children }: QuestionGroupProps) {
   const { t } = useTranslation(['roofQuestions', 'common']);
   const { answers, errors } = useRoofFormContext();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -37,7 +39,9 @@ export function QuestionGroup({ icon, title, fields, children }: QuestionGroupPr
         <ListRow
           icon={icon}
           title={title}
-          subtitle={joinDetails(t('common:optional'), count > 0 && t('answeredCount', { count }))}
+          subtitle={
+            summary ?? joinDetails(t('common:optional'), count > 0 && t('answeredCount', { count }))
+          }
           trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="muted-foreground" />}
         />
       </Pressable>

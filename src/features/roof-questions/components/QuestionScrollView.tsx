@@ -7,6 +7,8 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { FORM_SCROLL_PROPS } from '../../../shared/ui';
+
 const SCROLL_MARGIN = 24;
 
 export type ViewRef = ComponentRef<typeof View>;
@@ -27,7 +29,7 @@ export function QuestionScrollView({ children }: PropsWithChildren) {
   }, []);
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scrollViewRef} {...FORM_SCROLL_PROPS}>
       <View ref={contentRef} collapsable={false} className="gap-3 px-5 pb-10 pt-4">
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>

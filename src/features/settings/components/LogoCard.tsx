@@ -7,16 +7,12 @@ import { View } from 'react-native';
 import { CompanyLogo } from './CompanyLogo';
 import type { User } from '../../../shared/api';
 import { PermissionNotice } from '../../../shared/files';
-import { Button, Card, IconButton, Text } from '../../../shared/ui';
+import { Button, ButtonRow, Card, IconButton, Text } from '../../../shared/ui';
 import type { LogoEditor } from '../hooks/useLogoEditor';
 
 export function LogoCard({ user, editor }: { user: User; editor: LogoEditor }) {
   const { t } = useTranslation('settings', { keyPrefix: 'logo' });
-  const buttonProps = {
-    variant: 'secondary',
-    className: 'grow',
-    isDisabled: editor.isSaving,
-  } as const;
+  const buttonProps = { variant: 'secondary', isDisabled: editor.isSaving } as const;
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -36,10 +32,10 @@ export function LogoCard({ user, editor }: { user: User; editor: LogoEditor }) {
           />
         )}
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button label={t('photos')} icon={ImageIcon} onPress={editor.pickPhoto} {...buttonProps} />
         <Button label={t('files')} icon={FolderOpen} onPress={editor.pickFile} {...buttonProps} />
-      </View>
+      </ButtonRow>
       {editor.deniedPermission && (
         <PermissionNotice permission={editor.deniedPermission} onPickFiles={editor.pickFile} />
       )}

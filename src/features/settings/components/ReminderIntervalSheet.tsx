@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, CardList, Chip, ListRow, Sheet, Stepper, Text } from '../../../shared/ui';
+import { Button, CardList, ChipGroup, ListRow, Sheet, Stepper, Text } from '../../../shared/ui';
 
 const MIN_DAY_COUNT = 3;
 const MAX_DAY_COUNT = 30;
@@ -46,16 +45,12 @@ export function ReminderIntervalSheet({
           }
         />
       </CardList>
-      <View role="radiogroup" className="flex-row flex-wrap gap-1.5">
-        {PRESET_DAY_COUNTS.map(count => (
-          <Chip
-            key={count}
-            label={t('reminders.dayCount', { count })}
-            isSelected={count === dayCount}
-            onPress={() => setDayCount(count)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        options={PRESET_DAY_COUNTS}
+        getLabel={count => t('reminders.dayCount', { count })}
+        isSelected={count => count === dayCount}
+        onPress={count => setDayCount(count)}
+      />
     </Sheet>
   );
 }
