@@ -1,4 +1,4 @@
-import type { APIRequestContext } from '@playwright/test';
+import type { APIRequestContext, Page } from '@playwright/test';
 
 import { listClaims, showClaimTab } from './support/claims';
 import { createUniqueEmail, expect, test } from './support/fixtures';
@@ -18,6 +18,13 @@ async function createRevisedClaim(api: APIRequestContext, recipient?: string) {
   const claim = await createSentClaim(api, recipient);
   await mailRevisedEstimate(api, claim.inbound_email);
   await expect.poll(() => listClaims(api)).toMatchObject([{ has_unread_reply: true }]);
+}
+
+async function sendDueFollowup(page: Page, api: APIRequestContext) {
+  await api.post('dev/clock', { data: { days: 7 } });
+  await showClaimTab(page, 'Timeline');
+  await page.getByRole('button', { name: 'Prepare a follow-up' }).click();
+  await page.getByRole('button', { name: 'Send follow-up' }).click();
 }
 
 async function listMailSubjects(api: APIRequestContext, recipient: string) {
@@ -63,15 +70,20 @@ test('reminders: on day 3 a notice goes out and the next reminder moves to day 6
 test('a reviewed follow-up reaches the adjuster as a reply', async ({ page, api }) => {
   const recipient = createUniqueEmail();
   await createSentClaim(api, recipient);
-  await api.post('dev/clock', { data: { days: 7 } });
-  await showClaimTab(page, 'Timeline');
 
-  await page.getByRole('button', { name: 'Prepare a follow-up' }).click();
-  await page.getByRole('button', { name: 'Send follow-up' }).click();
+  await sendDueFollowup(page, api);
 
   await expect
     .poll(() => listMailSubjects(api, recipient))
     .toContain('Re: 43-K812 - Supplemental estimate No. 1');
+});
+
+test('a sent follow-up is confirmed after its sheet closes', async ({ page, api }) => {
+  await createSentClaim(api);
+
+  await sendDueFollowup(page, api);
+
+  await expect(page.getByText('Your follow-up is on its way')).toBeVisible();
 });
 
 test('the second supplement asks for exactly what a revision left ungranted', async ({

@@ -1,1 +1,2 @@
+export { useComparisonQuery } from './hooks/useComparisonQuery';
 export { TimelineScreen } from './screens/TimelineScreen';

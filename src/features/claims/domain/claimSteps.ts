@@ -12,7 +12,8 @@ export function isStepComplete(claim: ClaimDetail, tab: ClaimTabName): boolean {
     case 'Counter':
     case 'Photos':
     case 'Send':
-      return claim.sent_at !== null;
+      // Unlike `sent_at`, this is null again while the next supplement is being prepared.
+      return claim.ungranted_total !== null;
     case 'Timeline':
       return false;
   }

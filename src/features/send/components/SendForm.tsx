@@ -24,7 +24,7 @@ export function SendForm({ model, overview }: SendFormProps) {
   const latestRevision = overview.revisions.at(0);
   return (
     <>
-      <ScreenBody onRefresh={model.overviewQuery.refetch}>
+      <ScreenBody onRefresh={model.refreshClaim}>
         {latestRevision && latestRevision.state !== 'sent' && (
           <DeliveryFailure
             revision={latestRevision}

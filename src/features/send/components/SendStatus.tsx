@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ import type { SendScreenModel } from '../hooks/useSendScreen';
 const STAGES = {
   sending: { icon: Send, tone: 'info', nextTab: 'Timeline' },
   sent: { icon: CircleCheck, tone: 'success', nextTab: 'Timeline' },
+  granted: { icon: MailCheck, tone: 'success', nextTab: 'Timeline' },
   closed: { icon: Archive, tone: 'neutral', nextTab: 'Timeline' },
   empty: { icon: ListPlus, tone: 'info', nextTab: 'Counter' },
 } as const;
@@ -35,7 +37,7 @@ export function SendStatus({ model, stage, revisions }: SendStatusProps) {
   const reminderAt = model.claim.next_reminder_at;
   return (
     <>
-      <ScreenBody onRefresh={model.overviewQuery.refetch}>
+      <ScreenBody onRefresh={model.refreshClaim}>
         <View aria-live="polite" className="grow items-center justify-center gap-3 px-3 py-4">
           <IconTile icon={icon} tone={tone} isLarge />
           <Text role="heading" variant="heading" className="text-center">

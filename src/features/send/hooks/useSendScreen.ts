@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +11,10 @@ import type { Revision } from '../../../shared/api';
 import { emailSchema } from '../../../shared/forms';
 import { getCurrentLanguage } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
+import { invalidateClaim } from '../../../shared/query';
 import { useAccountQuery } from '../../../shared/session';
 import { useCurrentClaim, useShowClaimTab } from '../../claims';
+import { useComparisonQuery } from '../../timeline';
 import { getSendStage } from '../domain/sendStage';
 
 const sendSchema = z.object({ recipient: emailSchema });
@@ -22,8 +25,10 @@ export function useSendScreen() {
   const { t } = useTranslation('send');
   const claim = useCurrentClaim();
   const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
   const overviewQuery = useSendOverviewQuery(claim);
   const overview = overviewQuery.data;
+  const comparison = useComparisonQuery(claim).data;
   const [isEnglishForced, setIsEnglishForced] = useState(false);
   const [isResending, setIsResending] = useState(false);
   const [openSheet, setOpenSheet] = useState<'editClaim' | 'markSent' | null>(null);
@@ -34,7 +39,7 @@ export function useSendScreen() {
     resetOptions: { keepDirtyValues: true },
     values: { recipient: overview?.recipient ?? '' },
   });
-  const stage = overview ? getSendStage(overview, claim.status) : 'ready';
+  const stage = overview ? getSendStage(overview, claim.status, comparison) : 'ready';
 
   function resetChoices() {
     setIsEnglishForced(false);
@@ -45,6 +50,7 @@ export function useSendScreen() {
   return {
     claim,
     overviewQuery,
+    refreshClaim: () => invalidateClaim(queryClient, claim.id),
     stage: stage === 'sent' && isResending ? 'ready' : stage,
     followupDays: useAccountQuery().data?.followup_days,
     form,

@@ -1,3 +1,4 @@
+import { buildComparison } from '../../../../test/builders/comparison';
 import { buildRevision, buildSendOverview } from '../../../../test/builders/sending';
 import { getSendStage } from '../domain/sendStage';
 
@@ -13,6 +14,16 @@ test('a counter whose total changed after the send is ready again', () => {
 
 test('a denied counter is ready again', () => {
   expect(getSendStage(SENT_OVERVIEW, 'denied')).toBe('ready');
+});
+
+test('a partly granted counter offers no send', () => {
+  expect(getSendStage(SENT_OVERVIEW, 'partially_approved', buildComparison())).toBe('granted');
+});
+
+test('the next supplement is ready even when its total equals the sent one', () => {
+  const comparison = buildComparison({ is_superseded: true, granted_total: '0.00' });
+
+  expect(getSendStage(SENT_OVERVIEW, 'awaiting_response', comparison)).toBe('ready');
 });
 
 test('a closed claim offers no send', () => {

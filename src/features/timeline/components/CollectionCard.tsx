@@ -14,6 +14,7 @@ import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { getCurrentLanguage } from '../../../shared/i18n';
 import { useClaimMutation } from '../../../shared/query';
 import {
+  AmountPanel,
   Button,
   Card,
   ConfirmSheet,
@@ -32,13 +33,8 @@ export function CollectionCard({ claim, collection }: { claim: Claim; collection
     return <Notice tone="success" icon={Check} title={t('collection.nothingWithheld')} />;
   }
   if (claim.collected_at) {
-    return (
-      <Notice
-        tone="success"
-        icon={Check}
-        title={t('collection.collected', { total, date: formatDate(claim.collected_at) })}
-      />
-    );
+    const label = t('collection.collected', { date: formatDate(claim.collected_at) });
+    return <AmountPanel label={label} amount={total} />;
   }
   return (
     <Card>
@@ -51,12 +47,13 @@ export function CollectionCard({ claim, collection }: { claim: Claim; collection
       </View>
       <View>
         {collection.items.map((item, index) => (
-          <ListRow
-            key={index}
-            title={getItemName(item, t)}
-            subtitle={t(`collection.kinds.${item.kind}`)}
-            trailing={<Text variant="bodyStrong">{formatMoney(item.amount)}</Text>}
-          />
+          <View key={index} className="border-t border-border">
+            <ListRow
+              title={getItemName(item, t)}
+              subtitle={t(`collection.kinds.${item.kind}`)}
+              amount={formatMoney(item.amount)}
+            />
+          </View>
         ))}
       </View>
       <Button label={t('collection.mark')} icon={Check} onPress={confirmation.open} />

@@ -1,9 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ComparedLineRow } from './ComparedLineRow';
+import { ComparedLineList } from './ComparedLineList';
+import { ComparisonActions } from './ComparisonActions';
 import { GrantSheet } from './GrantSheet';
 import type { Claim, Comparison } from '../../../shared/api';
 import { formatMoney } from '../../../shared/format';
@@ -13,10 +12,18 @@ import { useComparisonCard } from '../hooks/useComparisonCard';
 export function ComparisonCard({ claim, comparison }: { claim: Claim; comparison: Comparison }) {
   const { t } = useTranslation('timeline');
   const model = useComparisonCard(claim, comparison);
-  const { proposedStatus, statusChange } = model;
   return (
     <Card>
-      <GrantedTotal comparison={comparison} />
+      {Number(comparison.granted_total) > 0 ? (
+        <GrantedTotal comparison={comparison} />
+      ) : (
+        <RequestedTotal comparison={comparison} />
+      )}
+      {comparison.revision_number > 1 && (
+        <Text variant="secondary" color="muted-foreground">
+          {t('comparison.claimTotal', { total: formatMoney(claim.approved_total) })}
+        </Text>
+      )}
       {comparison.needs_line_confirmation && (
         <>
           <Notice
@@ -27,54 +34,14 @@ export function ComparisonCard({ claim, comparison }: { claim: Claim; comparison
           <Button label={t('comparison.checkLines')} onPress={model.reviewEstimate} />
         </>
       )}
-      {model.areLinesVisible ? (
-        <View>
-          {comparison.lines.map(line => (
-            <ComparedLineRow
-              key={line.id}
-              line={line}
-              isEditable={model.isEditable}
-              onPress={() => model.setEditedLine(line)}
-            />
-          ))}
-        </View>
-      ) : (
-        model.isEditable && (
-          <Button label={t('comparison.markLines')} variant="secondary" onPress={model.showLines} />
-        )
-      )}
       {model.needsMarking && <Notice tone="info" title={t('comparison.unmarkedHint')} />}
-      {proposedStatus && (
-        <Button
-          label={t(`comparison.accept.${proposedStatus}`)}
-          variant={model.canAskAgain ? 'secondary' : 'primary'}
-          isPending={statusChange.isPending}
-          onPress={() => statusChange.mutate(proposedStatus)}
+      {model.areLinesVisible && (
+        <ComparedLineList
+          lines={comparison.lines}
+          onEdit={model.isEditable ? model.setEditedLine : undefined}
         />
       )}
-      {model.canAskAgain && (
-        <Button
-          label={t('comparison.askAgain')}
-          icon={Reply}
-          isPending={model.isStarting}
-          onPress={model.startSupplement}
-        />
-      )}
-      {model.canAddItems && (
-        <Button
-          label={t('comparison.addItems')}
-          icon={Plus}
-          variant="secondary"
-          isPending={model.isStarting}
-          onPress={model.startSupplement}
-        />
-      )}
-      {comparison.is_superseded && claim.status !== 'closed' && (
-        <Button
-          label={t('comparison.continue', { number: comparison.revision_number + 1 })}
-          onPress={model.showCounter}
-        />
-      )}
+      <ComparisonActions comparison={comparison} model={model} />
       {model.editedLine && (
         <GrantSheet
           claimId={claim.id}
@@ -83,6 +50,17 @@ export function ComparisonCard({ claim, comparison }: { claim: Claim; comparison
         />
       )}
     </Card>
+  );
+}
+
+function RequestedTotal({ comparison }: { comparison: Comparison }) {
+  const { t } = useTranslation('timeline', { keyPrefix: 'comparison' });
+  const { revision_number: number, sent_total } = comparison;
+  return (
+    <View>
+      <SectionLabel label={number === 1 ? t('requested') : t('laterRequested', { number })} />
+      <Text variant="screenTitle">{formatMoney(sent_total)}</Text>
+    </View>
   );
 }
 

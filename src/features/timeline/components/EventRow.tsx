@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -9,12 +10,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Reply from 'lucide-react-native/icons/reply';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
 
 import { getItemName } from './CollectionCard';
 import type { TimelineEvent } from '../../../shared/api';
-import { formatDate, formatMoney, joinDetails } from '../../../shared/format';
+import { formatDate, formatMoney } from '../../../shared/format';
 import type { Tone } from '../../../shared/theme/tones';
-import { ListRow, Text } from '../../../shared/ui';
+import { Icon, IconTile, Text } from '../../../shared/ui';
 
 const MAX_EXCERPT_LENGTH = 60;
 
@@ -31,6 +33,11 @@ const APPEARANCES: Record<TimelineEvent['type'], { icon: LucideIcon; tone: Tone 
   collected: { icon: Banknote, tone: 'success' },
 };
 
+interface Detail {
+  text: string;
+  maxLineCount?: number;
+}
+
 interface EventRowProps {
   event: TimelineEvent;
   /** Offered for an event that has a mail or a PDF. */
@@ -41,18 +48,42 @@ export function EventRow({ event, onPress }: EventRowProps) {
   const { t } = useTranslation('timeline');
   const title = getTitle(event, t);
   const hasContent = event.type === 'sent' || 'sender' in event;
-  return (
-    <ListRow
-      {...APPEARANCES[event.type]}
-      title={title}
-      subtitle={getSubtitle(event, t)}
-      trailing={
-        <Text variant="secondary" color="muted-foreground">
-          {formatDate(event.at)}
-        </Text>
-      }
-      onPress={hasContent ? () => onPress(title) : undefined}
-    />
+  const content = (
+    <View className="flex-row gap-3 py-3">
+      <IconTile {...APPEARANCES[event.type]} />
+      <View className="flex-1 justify-center">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="bodyStrong" className="max-w-full">
+            {title}
+          </Text>
+          <Text variant="secondary" color="muted-foreground">
+            {formatDate(event.at)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            {listDetails(event, t).map(({ text, maxLineCount }, index) => (
+              <Text
+                key={index}
+                variant="secondary"
+                color="muted-foreground"
+                numberOfLines={maxLineCount}
+              >
+                {text}
+              </Text>
+            ))}
+          </View>
+          {hasContent && <Icon icon={ChevronRight} color="muted-foreground" size={18} />}
+        </View>
+      </View>
+    </View>
+  );
+  return hasContent ? (
+    <Pressable role="button" className="active:opacity-60" onPress={() => onPress(title)}>
+      {content}
+    </Pressable>
+  ) : (
+    content
   );
 }
 
@@ -65,27 +96,32 @@ function getTitle(event: TimelineEvent, t: TFunction<'timeline'>): string {
     : t(`events.${event.type}`);
 }
 
-function getSubtitle(event: TimelineEvent, t: TFunction<'timeline'>): string | undefined {
+function listDetails(event: TimelineEvent, t: TFunction<'timeline'>): Detail[] {
+  // An email address has no space to wrap at.
+  const describeRecipient = (recipient?: string | null) => ({
+    text: recipient ?? t('events.outsideApp'),
+    maxLineCount: 1,
+  });
   switch (event.type) {
     case 'sent':
-      return joinDetails(formatMoney(event.total), event.recipient ?? t('events.outsideApp'));
+      return [{ text: formatMoney(event.total) }, describeRecipient(event.recipient)];
     case 'insurer_reply':
     case 'automatic_reply':
     case 'bounce':
-      return createExcerpt(event.text || event.subject);
+      return [{ text: createExcerpt(event.text || event.subject) }];
     case 'status_change':
-      return t(`status.${event.status}`, { ns: 'claims' });
+      return [{ text: t(`status.${event.status}`, { ns: 'claims' }) }];
     case 'reminder':
-      return event.collection?.items
-        .map(item => `${getItemName(item, t)} ${formatMoney(item.amount)}`)
-        .join('\n');
+      return (event.collection?.items ?? []).map(item => ({
+        text: `${getItemName(item, t)} ${formatMoney(item.amount)}`,
+      }));
     case 'followup':
     case 'followup_failure':
-      return event.recipient ?? t('events.outsideApp');
+      return [describeRecipient(event.recipient)];
     case 'collected':
-      return formatMoney(event.total);
+      return [{ text: formatMoney(event.total) }];
     case 'job_complete':
-      return undefined;
+      return [];
   }
 }
 

@@ -1,11 +1,12 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ComparedLine } from '../../../shared/api';
 import { formatMoney, formatQuantity } from '../../../shared/format';
 import { FormTextField, NUMBER_INPUT_PROPS } from '../../../shared/forms';
 import { getCurrentLanguage } from '../../../shared/i18n';
-import { Button, Chip, Sheet, Text } from '../../../shared/ui';
+import { Button, ButtonRow, SectionLabel, Sheet, Text } from '../../../shared/ui';
 import { useGrantForm } from '../hooks/useGrantForm';
 
 interface GrantSheetProps {
@@ -17,7 +18,6 @@ interface GrantSheetProps {
 export function GrantSheet({ claimId, line, onClose }: GrantSheetProps) {
   const { t } = useTranslation(['timeline', 'common']);
   const form = useGrantForm(claimId, line, onClose);
-  const sentQuantity = formatQuantity(line.quantity);
   return (
     <Sheet
       title={line.description[getCurrentLanguage()]}
@@ -29,23 +29,28 @@ export function GrantSheet({ claimId, line, onClose }: GrantSheetProps) {
     >
       <Text color="muted-foreground">
         {t('grant.asked', {
-          quantity: sentQuantity,
+          quantity: formatQuantity(line.quantity),
           unit: line.unit,
           total: formatMoney(line.total),
         })}
       </Text>
-      <View className="flex-row flex-wrap gap-2">
-        <Chip
-          label={t('outcomes.approved')}
-          isSelected={form.quantity === sentQuantity}
-          onPress={() => form.setQuantity(sentQuantity)}
+      <ButtonRow>
+        <Button
+          label={t('grant.full')}
+          icon={Check}
+          variant="secondary"
+          isDisabled={form.isSaving}
+          onPress={form.approveLine}
         />
-        <Chip
+        <Button
           label={t('outcomes.denied')}
-          isSelected={form.quantity === '0'}
-          onPress={() => form.setQuantity('0')}
+          icon={Ban}
+          variant="secondary"
+          isDisabled={form.isSaving}
+          onPress={form.denyLine}
         />
-      </View>
+      </ButtonRow>
+      <SectionLabel label={t('grant.partial')} />
       <FormTextField
         control={form.control}
         name="quantity"

@@ -1,11 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { completeJob, type Claim } from '../../../shared/api';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useClaimMutation } from '../../../shared/query';
-import { Button, ConfirmSheet, PickerSheet, ScreenFooter } from '../../../shared/ui';
+import { Button, ButtonRow, ConfirmSheet, PickerSheet, ScreenFooter } from '../../../shared/ui';
 import { useStatusMutation } from '../hooks/useStatusMutation';
 
 const STATUSES = ['approved', 'partially_approved', 'denied', 'closed'] as const;
@@ -30,11 +29,11 @@ export function TimelineFooter({ claim }: { claim: Claim }) {
   }
   return (
     <ScreenFooter>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           label={t('changeStatus')}
           variant="secondary"
-          className="flex-1"
+          className="!px-1"
           onPress={statusSheet.open}
         />
         {!claim.job_completed_at && (
@@ -42,11 +41,19 @@ export function TimelineFooter({ claim }: { claim: Claim }) {
             label={t('completion.action')}
             icon={Flag}
             variant="secondary"
-            className="flex-1"
+            className="!px-1"
             onPress={completionSheet.open}
           />
         )}
-      </View>
+        {claim.collected_at && (
+          <Button
+            label={t('closeClaim')}
+            className="!px-1"
+            isPending={statusChange.isPending}
+            onPress={() => statusChange.mutate('closed')}
+          />
+        )}
+      </ButtonRow>
       {statusSheet.isOpen && (
         <PickerSheet
           title={t('changeStatus')}

@@ -35,7 +35,9 @@ export function useComparisonCard(claim: Claim, comparison: Comparison) {
     proposedStatus: isUnresolved && proposed_status !== claim.status ? proposed_status : null,
     statusChange,
     canAskAgain: isUnresolved && !hasUnmarkedLine && proposed_status !== 'approved',
+    canRevise: claim.status === 'denied' && !hasMarkedLine,
     canAddItems: isEditable && claim.status === 'approved',
+    canContinue: comparison.is_superseded && claim.status !== 'closed',
     isStarting: nextSupplement.isPending,
     startSupplement: () =>
       nextSupplement.mutate(undefined, { onSuccess: () => showTab('Counter') }),

@@ -23,16 +23,17 @@ export function useGrantForm(claimId: string, line: ComparedLine, onSaved: () =>
   );
   const { isDirty } = form.formState;
 
+  // Saving an unchanged grant would replace the carrier's amount with one at the sent price.
+  const saveIfChanged = (input: GrantInput, isChanged: boolean) =>
+    isChanged ? update.mutate(input, { onSuccess: onSaved }) : onSaved();
+
   return {
     control: form.control,
-    quantity: form.watch('quantity'),
-    setQuantity: (quantity: string) =>
-      form.setValue('quantity', quantity, { shouldDirty: true, shouldValidate: true }),
     hasUnsavedInput: isDirty,
     isSaving: update.isPending,
-    // Saving an unchanged form would replace the carrier's amount with one at the sent price.
-    saveGrant: form.handleSubmit(values =>
-      isDirty ? update.mutate(values, { onSuccess: onSaved }) : onSaved(),
-    ),
+    saveGrant: form.handleSubmit(values => saveIfChanged(values, isDirty)),
+    approveLine: () =>
+      saveIfChanged({ quantity: line.quantity }, line.grant?.outcome !== 'approved'),
+    denyLine: () => saveIfChanged({ quantity: '0' }, line.grant?.outcome !== 'denied'),
   };
 }

@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useComparisonQuery } from './useComparisonQuery';
 import { useMarkRepliesRead } from './useMarkRepliesRead';
 import {
   getCollection,
-  getComparison,
   listTimelineEvents,
   type ReceivedMail,
   type TimelineEvent,
@@ -26,11 +26,7 @@ export function useTimelineScreen() {
     queryKey: queryKeys.timeline(claim.id),
     queryFn: () => listTimelineEvents(claim.id),
   });
-  const comparisonQuery = useQuery({
-    queryKey: queryKeys.comparison(claim.id),
-    queryFn: () => getComparison(claim.id),
-    enabled: isOpened,
-  });
+  const comparisonQuery = useComparisonQuery(claim);
   const collectionQuery = useQuery({
     queryKey: queryKeys.collection(claim.id),
     queryFn: () => getCollection(claim.id),

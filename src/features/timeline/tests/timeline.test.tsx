@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildOpenedClaim } from '../../../../test/builders/claim';
+import { buildComparison } from '../../../../test/builders/comparison';
 import { listRequestBodies, mockApi, stubResponse } from '../../../../test/mockApi';
 import { pressButton, renderClaimTab, typeInto } from '../../../../test/renderApp';
-import type { Collection, Comparison, FollowupDraft, TimelineEvent } from '../../../shared/api';
+import type { Collection, FollowupDraft, TimelineEvent } from '../../../shared/api';
 
 const CLAIM = buildOpenedClaim({ status: 'awaiting_response', sent_at: '2027-01-05T16:00:00Z' });
 const PATH = `/claims/${CLAIM.id}`;
@@ -19,31 +20,9 @@ const REPLY: TimelineEvent = {
   has_unreadable_attachment: false,
 };
 
-const COMPARISON: Comparison = {
-  revision_number: 1,
-  sent_total: '156.20',
-  granted_total: '72.50',
-  revised_document_id: 'document-2',
-  needs_line_confirmation: false,
-  proposed_status: 'partially_approved',
-  is_superseded: false,
-  lines: [
-    {
-      id: 'line-1',
-      description: { en: 'Valley metal', es: 'Metal para valle' },
-      quantity: '22.00',
-      unit: 'LF',
-      unit_price: '7.10',
-      total: '156.20',
-      payable_on_completion: false,
-      grant: { outcome: 'partially_approved', quantity: '10.00', amount: '72.50' },
-    },
-  ],
-};
-
 beforeEach(() => {
   stubResponse('GET', `${PATH}/timeline`, [REPLY]);
-  stubResponse('GET', `${PATH}/comparison`, COMPARISON);
+  stubResponse('GET', `${PATH}/comparison`, buildComparison());
 });
 
 test('a reply opens with its whole text', async () => {
@@ -104,6 +83,17 @@ test('a corrected quantity is saved', async () => {
   );
 });
 
+test('one tap approves a line in full', async () => {
+  const path = `${PATH}/comparison/lines/line-1`;
+  stubResponse('PUT', path, undefined);
+  await renderClaimTab(CLAIM, 'Timeline');
+  await pressButton(/Valley metal/);
+
+  await pressButton('Approved in full');
+
+  await waitFor(() => expect(listRequestBodies('PUT', path)).toEqual([{ quantity: '22.00' }]));
+});
+
 test('a quantity above the sent one is refused beside its field', async () => {
   await renderClaimTab(CLAIM, 'Timeline');
   await pressButton(/Valley metal/);
@@ -127,6 +117,15 @@ test('a follow-up is shown for review before it is sent', async () => {
 
   expect(await screen.findByText('We are checking in.')).toBeOnTheScreen();
   expect(listRequestBodies('POST', `${PATH}/followup`)).toEqual([]);
+});
+
+test('a recorded follow-up is confirmed', async () => {
+  stubResponse('POST', `${PATH}/followup`, undefined);
+  await renderClaimTab({ ...CLAIM, has_due_followup: true }, 'Timeline');
+
+  await pressButton('I already followed up');
+
+  expect(await screen.findByText('Follow-up noted')).toBeOnTheScreen();
 });
 
 test('a completed job lists what there is to collect', async () => {
