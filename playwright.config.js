@@ -20,7 +20,14 @@ function findChromium() {
 }
 
 module.exports = defineConfig({
-  testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    ...['en', 'es'].map(locale => ({
+      name: `screenshots-${locale}`,
+      testDir: 'e2e/screenshots',
+      use: { locale, contextOptions: { reducedMotion: 'reduce' } },
+    })),
+  ],
   // The tests share one server, whose clock some of them advance.
   workers: 1,
   timeout: 120_000,

@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+/** The largest font size or line height of `Text`, in pixels. */
+const MAX_TEXT_METRIC = 46;
+
+/** The last variant is the default one, in which the scenario continues. */
+const VARIANTS = [
+  { name: '390-dark', viewport: REGULAR_VIEWPORT, colorScheme: 'dark', fontScale: 1 },
+  { name: '320-dark', viewport: SMALL_VIEWPORT, colorScheme: 'dark', fontScale: 1 },
+  { name: '320-light', viewport: SMALL_VIEWPORT, colorScheme: 'light', fontScale: 1 },
+  { name: '390-text-200', viewport: REGULAR_VIEWPORT, colorScheme: 'light', fontScale: 2 },
+  { name: '390-text-150', viewport: REGULAR_VIEWPORT, colorScheme: 'light', fontScale: 1.5 },
+  { name: '390-light', viewport: REGULAR_VIEWPORT, colorScheme: 'light', fontScale: 1 },
+] as const;
+
+/** Writes `build/screenshots/<language>-<variant>/<stateName>.png` for each variant. */
+export async function captureVariants(page: Page, language: string, stateName: string) {
+  for (const { name, viewport, colorScheme, fontScale } of VARIANTS) {
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(applyStyleSheet, buildFontScaleCss(fontScale));
+    await page.screenshot({
+      path: `build/screenshots/${language}-${name}/${stateName}.png`,
+      animations: 'disabled',
+    });
+  }
+}
+
+/** Imitates the system's text size and the limits that `Text` sets, which the preview ignores. */
+function buildFontScaleCss(fontScale: number): string {
+  const metricRules = Array.from(
+    { length: MAX_TEXT_METRIC + 1 },
+    (_, pixels) => `
+      [class~="text-[${pixels}px]"] { font-size: calc(${pixels}px * var(--font-scale)) }
+      [class~="leading-[${pixels}px]"] { line-height: calc(${pixels}px * var(--font-scale)) }`,
+  );
+  return `
+    :root { --font-scale: ${fontScale} }
+    [class~="text-[30px]"] { --font-scale: min(${fontScale}, 1.5) }
+    [class~="text-[38px]"] { --font-scale: min(${fontScale}, 1.2) }
+    ${metricRules.join('')}`;
+}
+
+/** Runs in the page. Resolves after two frames, so that layout callbacks have rendered. */
+async function applyStyleSheet(css: string) {
+  document.adoptedStyleSheets = [await new CSSStyleSheet().replace(css)];
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+}

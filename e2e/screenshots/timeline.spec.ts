@@ -1,0 +1,60 @@
+import { t } from 'i18next';
+
+import { ADJUSTER_EMAIL, createLargeSentClaim } from './support/claims';
+import { test } from './support/fixtures';
+import { expect } from '../support/fixtures';
+
+test('follow-up', async ({ app, api }) => {
+  await createLargeSentClaim(api);
+  await api.post('dev/clock', { data: { days: 7 } });
+  await app.loadClaim('Timeline');
+  await app.captureState('timeline-followup-due', t('timeline:followup.title'));
+  await app.pressButton(t('timeline:followup.prepare'));
+  await app.captureState(
+    'timeline-followup-draft',
+    t('timeline:mail.to', { address: ADJUSTER_EMAIL }),
+  );
+  await app.pressButton(t('timeline:followup.send'));
+  await app.captureState('timeline-followup-sent', t('timeline:followup.queued'));
+  await app.pressButton(t('timeline:comparison.markLines'));
+  await app.captureState('timeline-unmarked', t('timeline:outcomes.unmarked'));
+  await app.pressButton(t('timeline:changeStatus'));
+  await app.captureState('timeline-status', t('save'));
+});
+
+test('revised estimate', async ({ app, api }) => {
+  const claimPath = await createLargeSentClaim(api);
+  await api.post(`dev/${claimPath}/reply`, { data: { has_revised_estimate: true } });
+  await expect
+    .poll(async () => (await api.get(`${claimPath}/comparison`)).json())
+    .toMatchObject({ revised_document_id: expect.any(String) });
+  await app.loadClaim('Timeline');
+  await app.captureState('timeline-comparison', t('timeline:comparison.title'));
+  await app.pressButton('$185,437.50');
+  await app.typeInto(t('timeline:grant.quantity'), '48.25');
+  await app.captureState('timeline-grant', t('timeline:grant.amount'));
+  await app.pressButton(t('save'));
+  await app.captureState(
+    'timeline-comparison-actions',
+    t('timeline:comparison.accept.partially_approved'),
+  );
+  await app.pressButton(t('timeline:events.insurer_reply'));
+  await app.captureState('timeline-mail', 'Revised estimate.pdf');
+  await app.closeSheet();
+  await app.pressTab(t('claims:tabs.Send'));
+  await app.captureState('send-granted', t('send:status.granted.title'));
+});
+
+test('collection', async ({ app, api }) => {
+  const claimPath = await createLargeSentClaim(api);
+  await api.post(`${claimPath}/status`, { data: { status: 'approved' } });
+  await app.loadClaim('Timeline');
+  await app.pressButton(t('timeline:completion.action'));
+  await app.captureState('timeline-job-complete', t('timeline:completion.title'));
+  await app.pressButton(t('timeline:completion.confirm'));
+  await app.captureState('timeline-collection', t('timeline:collection.hint'));
+  await app.pressButton(t('timeline:collection.mark'));
+  await app.captureState('timeline-collection-confirm', t('timeline:collection.confirmMessage'));
+  await app.pressButton(t('timeline:collection.confirm'));
+  await app.captureState('timeline-collected', t('timeline:closeClaim'));
+});
