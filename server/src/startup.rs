@@ -6,8 +6,8 @@ use std::time::Duration;
 use actix_web::dev::Server;
 use actix_web::web::ServiceConfig;
 use anyhow::Context;
-use sqlx::PgPool;
 use sqlx::postgres::PgPoolOptions;
+use sqlx::{Connection, PgPool};
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 
@@ -19,6 +19,8 @@ use crate::state::AppState;
 
 /// Shorter than the app's 20 s request timeout, so that a database outage yields a response.
 const DATABASE_TIMEOUT: Duration = Duration::from_secs(10);
+/// Under load, checking a connection that was just in use would add a round trip to every query.
+const MAX_UNCHECKED_IDLE_TIME: Duration = Duration::from_millis(50);
 
 pub struct Application {
     state: AppState,
@@ -58,6 +60,15 @@ pub async fn connect_database(database_url: &str, pool_size: u32) -> anyhow::Res
     let pool = PgPoolOptions::new()
         .max_connections(pool_size)
         .acquire_timeout(DATABASE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNCHECKED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect(database_url)
         .await
         .context("cannot connect to PostgreSQL at DATABASE_URL")?;

@@ -32,7 +32,7 @@ impl UploadPage {
         )
     }
 
-    fn translate(&self, key: &str) -> Result<String, MissingMessageError> {
+    fn translate_key(&self, key: &str) -> Result<String, MissingMessageError> {
         let mut arguments = vec![
             ("days", LINK_LIFETIME.whole_days().into()),
             ("uploads", MAX_UPLOADS_PER_LINK.into()),

@@ -48,7 +48,7 @@ impl TextByLanguage {
     }
 
     /// Without `generated` text, one language stands in for the other.
-    fn resolve(&self, generated: Option<&LocalizedText>) -> LocalizedText {
+    fn resolve_text(&self, generated: Option<&LocalizedText>) -> LocalizedText {
         let (en, es) = (self.en.as_ref(), self.es.as_ref());
         LocalizedText {
             en: en.or(generated.map(|text| &text.en)).or(es).cloned().unwrap_or_default(),
@@ -142,8 +142,10 @@ impl StoredLine {
                 .or(edits.code.as_ref())
                 .cloned()
                 .unwrap_or_default(),
-            description: edits.description.resolve(finding.map(|found| &found.description)),
-            justification: edits.justification.resolve(finding.map(|found| &found.justification)),
+            description: edits.description.resolve_text(finding.map(|found| &found.description)),
+            justification: edits
+                .justification
+                .resolve_text(finding.map(|found| &found.justification)),
             edited_languages: edits.list_edited_languages(),
             allowed_quantity: finding.map(|found| found.allowed_quantity).unwrap_or_default(),
             quantity,

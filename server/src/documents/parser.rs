@@ -7,6 +7,7 @@ use std::time::Duration;
 
 use anyhow::Context;
 use estimate::{DocumentContent, FailureReason, ParsedDocument};
+use rustix::process::{Pid, setpriority_process};
 use tokio::io::{AsyncBufReadExt, BufReader};
 use tokio::process::{ChildStderr, Command};
 
@@ -14,6 +15,7 @@ use super::model::OcrProgress;
 
 /// The child gets no other environment variable, because the others hold the server's secrets.
 const INHERITED_VARIABLES: [&str; 3] = ["PATH", "TESSDATA_PREFIX", "TMPDIR"];
+const OCR_NICENESS: i32 = 19;
 
 #[derive(Clone, Copy)]
 pub struct ParserOptions {
@@ -37,6 +39,12 @@ impl ParserOptions {
             .build_command(parser_path, file_paths)
             .spawn()
             .with_context(|| format!("cannot run PARSER_PATH={}", parser_path.display()))?;
+        // OCR uses every core, and must not slow the requests down.
+        if self.use_ocr
+            && let Some(pid) = child.id().and_then(|id| Pid::from_raw(id as i32))
+        {
+            setpriority_process(Some(pid), OCR_NICENESS)?;
+        }
         let stderr = child.stderr.take().context("parser has no stderr pipe")?;
         let read_output = async { Ok(child.wait_with_output().await?) };
         let execution =

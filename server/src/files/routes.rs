@@ -17,7 +17,7 @@ use crate::auth::AuthenticatedUser;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
-/// Uploads wait on disk, and only this many are in memory at once.
+/// Uploads wait on disk, and only this many have buffers in memory at once.
 static UPLOAD_PERMITS: Semaphore = Semaphore::const_new(4);
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -44,9 +44,9 @@ pub async fn store_upload(
     upload: &TempFile,
 ) -> ApiResult<StoredFile> {
     let _permit = UPLOAD_PERMITS.acquire().await.context("upload semaphore is closed")?;
-    let content = tokio::fs::read(upload.file.path())
+    let content = tokio::fs::File::open(upload.file.path())
         .await
-        .context("cannot read the temporary upload file")?;
+        .context("cannot open the temporary upload file")?;
     service::store_file(state, user_id, upload.file_name.as_deref(), content).await
 }
 

@@ -26,7 +26,7 @@ pub async fn parse_and_store_pdfs(
     });
     let mut pdf_files = Vec::new();
     for pdf in &message.attachments.pdfs {
-        let content = tokio::fs::read(&pdf.path).await?;
+        let content = tokio::fs::File::open(&pdf.path).await?;
         match files::store_file(state, stored.user_id, pdf.name.as_deref(), content).await {
             Err(ApiError::PayloadTooLarge(_)) => message.attachments.has_unreadable = true,
             result => pdf_files.push(result?),

@@ -1,3 +1,5 @@
+use std::io::Cursor;
+
 use anyhow::Context;
 use supplement::PhotoShot;
 use tokio::sync::Semaphore;
@@ -59,5 +61,5 @@ pub async fn store_converted_copy(
     let image = tokio::task::spawn_blocking(move || convert_image(&content))
         .await
         .context("image conversion task failed")??;
-    Ok(files::store_file(state, user_id, None, image).await?.id)
+    Ok(files::store_file(state, user_id, None, Cursor::new(image)).await?.id)
 }

@@ -1,3 +1,5 @@
+use std::io::Cursor;
+
 use lettre::Address;
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -84,7 +86,8 @@ async fn render_draft(
     let file_name = counter_pdf::format_file_name(snapshot, language)?;
     let pdf = counter_pdf::render_counter(state, snapshot, language).await?;
     let pdf_file =
-        files::store_file(state, snapshot.user.id, Some(&file_name), pdf.content).await?;
+        files::store_file(state, snapshot.user.id, Some(&file_name), Cursor::new(pdf.content))
+            .await?;
     let now = state.clock.now();
     Ok(Revision {
         id: Uuid::new_v4(),

@@ -3,34 +3,34 @@
   data-max-file-bytes="{{ self::MAX_FILE_BYTES }}"
   data-max-upload-bytes="{{ self::MAX_UPLOAD_BYTES }}"
   data-max-photo-count="{{ self::MAX_PHOTOS_PER_DOCUMENT }}"
-  data-page-label="{{ self.translate("upload-page.page")? }}"
-  data-remove-label="{{ self.translate("upload-page.remove")? }}"
-  data-connection-error="{{ self.translate("upload-page.connection-error")? }}"
-  data-file-size-error="{{ self.translate("error-file_too_large")? }}"
-  data-photo-count-error="{{ self.translate("upload-page.too-many-photos")? }}"
+  data-page-label="{{ self.translate_key("upload-page.page")? }}"
+  data-remove-label="{{ self.translate_key("upload-page.remove")? }}"
+  data-connection-error="{{ self.translate_key("upload-page.connection-error")? }}"
+  data-file-size-error="{{ self.translate_key("error-file_too_large")? }}"
+  data-photo-count-error="{{ self.translate_key("upload-page.too-many-photos")? }}"
 >
-  <h1>{{ self.translate("upload-page.title")? }}</h1>
+  <h1>{{ self.translate_key("upload-page.title")? }}</h1>
   <p class="with-icon"><svg aria-hidden="true"><use href="#map-pin"/></svg>{{ link.address }}</p>
-  <p>{{ self.translate("upload-page.introduction")? }}</p>
+  <p>{{ self.translate_key("upload-page.introduction")? }}</p>
   <fieldset id="controls">
-    <noscript><p class="error">{{ self.translate("upload-page.script-required")? }}</p></noscript>
+    <noscript><p class="error">{{ self.translate_key("upload-page.script-required")? }}</p></noscript>
     <ol id="files" hidden></ol>
     <p id="error" class="error" role="alert" hidden></p>
     <div id="sending" hidden>
       <progress id="progress" value="0" aria-labelledby="sending-label"></progress>
-      <p id="sending-label" class="hint" role="status">{{ self.translate("upload-page.sending")? }}</p>
+      <p id="sending-label" class="hint" role="status">{{ self.translate_key("upload-page.sending")? }}</p>
     </div>
     <button id="choose-pdf" class="primary">
-      <svg aria-hidden="true"><use href="#file-text"/></svg>{{ self.translate("upload-page.choose-pdf")? }}
+      <svg aria-hidden="true"><use href="#file-text"/></svg>{{ self.translate_key("upload-page.choose-pdf")? }}
     </button>
     <button id="add-photos">
-      <svg aria-hidden="true"><use href="#camera"/></svg>{{ self.translate("upload-page.add-photos")? }}
+      <svg aria-hidden="true"><use href="#camera"/></svg>{{ self.translate_key("upload-page.add-photos")? }}
     </button>
     <button id="add-more-photos" hidden>
-      <svg aria-hidden="true"><use href="#camera"/></svg>{{ self.translate("upload-page.add-more-photos")? }}
+      <svg aria-hidden="true"><use href="#camera"/></svg>{{ self.translate_key("upload-page.add-more-photos")? }}
     </button>
-    <button id="send" class="primary" hidden>{{ self.translate("upload-page.send")? }}</button>
-    <p id="file-types" class="hint">{{ self.translate("upload-page.file-types")? }}</p>
+    <button id="send" class="primary" hidden>{{ self.translate_key("upload-page.send")? }}</button>
+    <p id="file-types" class="hint">{{ self.translate_key("upload-page.file-types")? }}</p>
     <input id="pdf-input" type="file" accept="application/pdf,.pdf" hidden>
     {# With these types, iOS converts a HEIC photo to JPEG. #}
     <input id="photo-input" type="file" accept="image/jpeg,image/png" multiple hidden>
@@ -38,7 +38,7 @@
   <p class="with-icon footnote">
     <svg aria-hidden="true"><use href="#shield-check"/></svg>
     <span>
-      {{ self.translate("upload-page.privacy")? }} {{ self.translate("upload-page.expiry")? }}
+      {{ self.translate_key("upload-page.privacy")? }} {{ self.translate_key("upload-page.expiry")? }}
       <time id="expiry" datetime="{{ link.expires_at.format(&self::Rfc3339)? }}">{{ link.expires_at.date() }}</time>.
     </span>
   </p>
@@ -46,9 +46,9 @@
 
 <section id="confirmation" class="result" hidden>
   <span class="tile success"><svg aria-hidden="true"><use href="#circle-check"/></svg></span>
-  <h1 id="confirmation-title" tabindex="-1">{{ self.translate("upload-page.received-title")? }}</h1>
-  <p>{{ self.translate("upload-page.received-message")? }}</p>
-  <button id="send-another">{{ self.translate("upload-page.send-another")? }}</button>
+  <h1 id="confirmation-title" tabindex="-1">{{ self.translate_key("upload-page.received-title")? }}</h1>
+  <p>{{ self.translate_key("upload-page.received-message")? }}</p>
+  <button id="send-another">{{ self.translate_key("upload-page.send-another")? }}</button>
 </section>
 
 <template id="file-row">

@@ -4,7 +4,7 @@
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta name="robots" content="noindex">
-    <title>{{ self.translate("upload-page.title")? }}</title>
+    <title>{{ self.translate_key("upload-page.title")? }}</title>
     <link rel="icon" href="data:,">
     <style nonce="{{ nonce }}">{% include "page.css" %}</style>
   </head>
@@ -25,8 +25,8 @@
       {% else %}
       <section class="result">
         <span class="tile warning"><svg aria-hidden="true"><use href="#clock"/></svg></span>
-        <h1>{{ self.translate("upload-page.expired-title")? }}</h1>
-        <p>{{ self.translate("upload-page.expired-message")? }}</p>
+        <h1>{{ self.translate_key("upload-page.expired-title")? }}</h1>
+        <p>{{ self.translate_key("upload-page.expired-message")? }}</p>
       </section>
       {% endif %}
     </main>

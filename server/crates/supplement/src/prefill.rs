@@ -78,7 +78,7 @@ pub fn prefill_profile(
         ..read_lines(&scope, &mut sources)
     };
     let report_pitch = structure.and_then(|structure| structure.measurements.pitch_rise);
-    sources.overwrite(
+    sources.overwrite_field(
         PitchRise,
         &mut profile.pitch_rise,
         report_pitch.map(i32::from),
@@ -111,14 +111,14 @@ struct Sources(BTreeMap<RoofField, PrefillSource>);
 
 impl Sources {
     /// Records the estimate as the source of `value`, if there is one, and returns it.
-    fn record<T>(&mut self, field: RoofField, value: Option<T>) -> Option<T> {
+    fn record_source<T>(&mut self, field: RoofField, value: Option<T>) -> Option<T> {
         let mut answer = None;
-        self.overwrite(field, &mut answer, value, PrefillSource::Estimate);
+        self.overwrite_field(field, &mut answer, value, PrefillSource::Estimate);
         answer
     }
 
     /// Keeps `answer` and its source if `value` is `None`.
-    fn overwrite<T>(
+    fn overwrite_field<T>(
         &mut self,
         field: RoofField,
         answer: &mut Option<T>,
@@ -139,26 +139,27 @@ fn read_lines(scope: &Scope, sources: &mut Sources) -> RoofProfile {
         |item| keep_positive(scope.measure_items(&[item], Work::Installation, Unit::Lf)?.quantity);
     let has_item = |item| !scope.select_lines(&[item]).is_empty();
     RoofProfile {
-        prior_covering: sources.record(PriorCovering, infer_covering(scope)),
-        pitch_rise: sources.record(PitchRise, infer_pitch(scope)),
+        prior_covering: sources.record_source(PriorCovering, infer_covering(scope)),
+        pitch_rise: sources.record_source(PitchRise, infer_pitch(scope)),
         stories: sources
-            .record(Stories, has_item(Item::HighRoofCharge).then_some(HIGH_ROOF_STORIES)),
-        squares: sources.record(Squares, measure(Rule::TearOff)),
-        vents: sources.record(Vents, count(Rule::RoofVent)),
-        flashing_lf: sources.record(FlashingLf, measure(Rule::StepFlashing)),
-        valley_lf: sources.record(ValleyLf, measure(Rule::ValleyLining)),
-        gutters_lf: sources.record(GuttersLf, measure_length(Item::Gutter)),
-        drip_edge_lf: sources.record(DripEdgeLf, measure(Rule::DripEdge)),
-        permit_required: sources.record(PermitRequired, has_item(Item::Permit).then_some(true)),
-        ridge_vent_lf: sources.record(RidgeVentLf, measure(Rule::RidgeVent)),
-        pipe_jack_count: sources.record(PipeJackCount, count(Rule::PipeJack)),
-        headwall_lf: sources.record(HeadwallLf, measure_length(Item::CounterFlashing)),
-        chimney_count: sources.record(ChimneyCount, count(Rule::ChimneyFlashing)),
-        kick_out_count: sources.record(KickOutCount, count(Rule::KickOutFlashing)),
-        skylight_count: sources.record(SkylightCount, count(Rule::SkylightFlashing)),
-        downspout_lf: sources.record(DownspoutLf, measure_length(Item::Downspout)),
-        satellite_dish_count: sources.record(SatelliteDishCount, count(Rule::SatelliteDish)),
-        solar_panel_count: sources.record(SolarPanelCount, count(Rule::SolarPanel)),
+            .record_source(Stories, has_item(Item::HighRoofCharge).then_some(HIGH_ROOF_STORIES)),
+        squares: sources.record_source(Squares, measure(Rule::TearOff)),
+        vents: sources.record_source(Vents, count(Rule::RoofVent)),
+        flashing_lf: sources.record_source(FlashingLf, measure(Rule::StepFlashing)),
+        valley_lf: sources.record_source(ValleyLf, measure(Rule::ValleyLining)),
+        gutters_lf: sources.record_source(GuttersLf, measure_length(Item::Gutter)),
+        drip_edge_lf: sources.record_source(DripEdgeLf, measure(Rule::DripEdge)),
+        permit_required: sources
+            .record_source(PermitRequired, has_item(Item::Permit).then_some(true)),
+        ridge_vent_lf: sources.record_source(RidgeVentLf, measure(Rule::RidgeVent)),
+        pipe_jack_count: sources.record_source(PipeJackCount, count(Rule::PipeJack)),
+        headwall_lf: sources.record_source(HeadwallLf, measure_length(Item::CounterFlashing)),
+        chimney_count: sources.record_source(ChimneyCount, count(Rule::ChimneyFlashing)),
+        kick_out_count: sources.record_source(KickOutCount, count(Rule::KickOutFlashing)),
+        skylight_count: sources.record_source(SkylightCount, count(Rule::SkylightFlashing)),
+        downspout_lf: sources.record_source(DownspoutLf, measure_length(Item::Downspout)),
+        satellite_dish_count: sources.record_source(SatelliteDishCount, count(Rule::SatelliteDish)),
+        solar_panel_count: sources.record_source(SolarPanelCount, count(Rule::SolarPanel)),
         ..RoofProfile::default()
     }
 }
@@ -173,7 +174,7 @@ fn apply_sketch(scope: &Scope, profile: &mut RoofProfile, sources: &mut Sources)
         (RidgeLf, &mut profile.ridge_lf, sketch.ridge_lf),
         (HipLf, &mut profile.hip_lf, sketch.hip_lf),
     ] {
-        sources.overwrite(field, answer, value, PrefillSource::Estimate);
+        sources.overwrite_field(field, answer, value, PrefillSource::Estimate);
     }
 }
 
@@ -201,7 +202,7 @@ fn apply_report(structure: &Structure, profile: &mut RoofProfile, sources: &mut 
         (WastePercent, &mut profile.waste_percent, waste_percent),
         (HeadwallLf, &mut profile.headwall_lf, report.headwall_flashing_lf.and_then(keep_positive)),
     ] {
-        sources.overwrite(field, answer, value, PrefillSource::Report);
+        sources.overwrite_field(field, answer, value, PrefillSource::Report);
     }
 }
 

@@ -59,7 +59,7 @@ pub fn read_item_table(pages: &[PageRows]) -> Option<ItemTable> {
     for page in &pages {
         reader.read_page(&page.rows);
     }
-    let mut table = merge_tables(reader.finish())?;
+    let mut table = merge_tables(reader.into_tables())?;
     sections::make_paths_unique(&mut table.sections);
     table.sections.iter_mut().for_each(resolve_deferred_lines);
     mark_lost_deferred_lines(&mut table.sections, &pages);

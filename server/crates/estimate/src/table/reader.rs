@@ -45,9 +45,9 @@ impl<'a> TableReader<'a> {
         }
     }
 
-    pub fn finish(mut self) -> Vec<ItemTable> {
+    pub fn into_tables(mut self) -> Vec<ItemTable> {
         self.flush_text();
-        self.tables.push(ItemTable { sections: self.sections.finish(), total: None });
+        self.tables.push(ItemTable { sections: self.sections.into_sections(), total: None });
         self.tables
     }
 
@@ -157,7 +157,7 @@ impl<'a> TableReader<'a> {
             }
             TotalLabel::Area(name) | TotalLabel::Subtotal(name) => self.sections.close_parent(name),
             TotalLabel::Grand => {
-                let sections = mem::take(&mut self.sections).finish();
+                let sections = mem::take(&mut self.sections).into_sections();
                 self.tables.push(ItemTable { sections, total: amount });
                 self.header = None;
             }

@@ -92,7 +92,7 @@ impl<'a> SectionBuilder<'a> {
         !self.current.lines.is_empty() || own_rows.any(|leading| has_heading(leading.row, name))
     }
 
-    pub fn finish(mut self) -> Vec<Section> {
+    pub fn into_sections(mut self) -> Vec<Section> {
         if !self.current.lines.is_empty() {
             // No total names this section. Its heading precedes its measurements and wall openings.
             let mut rows = self.leading_rows.iter().map(|leading| leading.row);
