@@ -1,6 +1,6 @@
 //! Startup and shutdown, shared by the production and the development entry points.
 
-use std::net::TcpListener;
+use std::net::{SocketAddr, TcpListener};
 use std::time::Duration;
 
 use actix_web::dev::Server;
@@ -23,6 +23,8 @@ const DATABASE_TIMEOUT: Duration = Duration::from_secs(10);
 const MAX_UNCHECKED_IDLE_TIME: Duration = Duration::from_millis(50);
 
 pub struct Application {
+    /// Has the assigned port if the configured one is 0.
+    pub http_address: SocketAddr,
     state: AppState,
     http_server: Server,
     smtp_server: SmtpServer,
@@ -38,9 +40,10 @@ impl Application {
         let http_address = state.config.http_address;
         let listener = TcpListener::bind(http_address)
             .with_context(|| format!("cannot bind HTTP_ADDRESS={http_address}"))?;
+        let http_address = listener.local_addr()?;
         let http_server = create_http_server(state.clone(), listener, configure_extra_routes)?;
         let smtp_server = SmtpServer::bind(state.clone()).await?;
-        Ok(Self { state, http_server, smtp_server })
+        Ok(Self { http_address, state, http_server, smtp_server })
     }
 
     /// Serves until SIGINT or SIGTERM, then finishes the running jobs and requests.

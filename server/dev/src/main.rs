@@ -72,11 +72,12 @@ async fn main() -> anyhow::Result<()> {
         Application::build(state.clone(), move |config| routes::configure(config, &route_fakes))
             .await?;
 
+    let bound_address = application.http_address;
     let seed_and_announce = async {
         if !arguments.skip_demo {
             seed_demo_account(&state, &fakes).await?;
         }
-        println!("API ready at {}", state.config.public_url);
+        println!("API ready at http://{bound_address}");
         Ok(())
     };
     tokio::try_join!(application.run(), seed_and_announce)?;

@@ -1,11 +1,12 @@
 //! The development server as a child process on loopback, for the fault tests and the benchmarks.
 
-use std::net::TcpListener;
-use std::path::PathBuf;
+use std::path::{Path, PathBuf};
 use std::process::{Child, Command};
 
+use anyhow::Context;
 use serde_json::json;
 use tempfile::TempDir;
+use uuid::Uuid;
 
 use crate::api_client::ApiClient;
 use crate::claim_client::wait_until;
@@ -30,23 +31,18 @@ pub struct ServerProcess {
 
 impl Deployment {
     pub async fn start_server(&self, variables: &[(&str, &str)]) -> anyhow::Result<ServerProcess> {
-        let port = TcpListener::bind("127.0.0.1:0")?.local_addr()?.port();
-        let log_path = self.directory.path().join(format!("{port}.log"));
+        let log_path = self.directory.path().join(format!("{}.log", Uuid::new_v4()));
         let child = Command::new(&self.executable)
-            .args([
-                "--skip-demo",
-                "--api-host=127.0.0.1",
-                "--smtp-port=0",
-                &format!("--api-port={port}"),
-            ])
+            .args(["--skip-demo", "--api-host=127.0.0.1", "--api-port=0", "--smtp-port=0"])
             .env("DATABASE_URL", &self.database_url)
             .envs(variables.iter().copied())
             .current_dir(&self.directory)
             .stdout(std::fs::File::create(&log_path)?)
             .spawn()?;
+        wait_until(|| async { read_port(&log_path).is_some() }).await;
+        let port = read_port(&log_path).context("the log has no port")?;
         let client = ApiClient::new(format!("http://127.0.0.1:{port}").parse()?);
         let mut server = ServerProcess { child, port, client, token: String::new(), log_path };
-        wait_until(|| async { server.read_log().contains("API ready") }).await;
         server.token = server.create_token("owner@ridgeline.example").await;
         server.client = server.client.with_token(&server.token);
         server
@@ -56,6 +52,11 @@ impl Deployment {
             .expect_success();
         Ok(server)
     }
+}
+
+fn read_port(log_path: &Path) -> Option<u16> {
+    let log = std::fs::read_to_string(log_path).ok()?;
+    log.lines().find_map(|line| line.strip_prefix("API ready at http://127.0.0.1:")?.parse().ok())
 }
 
 impl ServerProcess {
