@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { PdfViewProps } from '../../src/shared/services';
 
-const RENDER_SCALE = 2;
+/** Browsers shrink a canvas smoothly only down to half its size. */
+const CANVAS_WIDTHS = { thumbnail: 560, page: 780 };
 
 export function CanvasPdfView({ uri, isThumbnail = false, onPageCount, onError }: PdfViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
@@ -31,7 +32,8 @@ async function renderPages(uri: string, isThumbnail: boolean) {
   const canvases = [];
   for (let pageNumber = 1; pageNumber <= (isThumbnail ? 1 : pageCount); pageNumber++) {
     const page = await pdf.getPage(pageNumber);
-    const viewport = page.getViewport({ scale: RENDER_SCALE });
+    const width = CANVAS_WIDTHS[isThumbnail ? 'thumbnail' : 'page'] * devicePixelRatio;
+    const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
     const canvas = Object.assign(document.createElement('canvas'), {
       width: viewport.width,
       height: viewport.height,

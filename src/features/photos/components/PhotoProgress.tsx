@@ -18,7 +18,7 @@ export function PhotoProgress({ takenCount, requiredCount }: PhotoProgressProps)
         <Text role="heading" variant="title">
           {label}
         </Text>
-        <Text variant="secondary" color="muted-foreground">
+        <Text variant="secondary" color="muted-foreground" className="max-w-full">
           {t('progressHint')}
         </Text>
       </View>
