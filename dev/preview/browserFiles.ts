@@ -1,12 +1,23 @@
-import type { FilePicker, FileSystem, LocalFile } from '../../src/shared/services';
+import {
+  PermissionDeniedError,
+  type FilePicker,
+  type FileSystem,
+  type LocalFile,
+} from '../../src/shared/services';
 
 /** An object URL ends with its page, so retained files are also kept in this browser cache. */
 const CACHE_NAME = 'retained-files';
 
 export const filePicker: FilePicker = {
   pickFiles: ({ allowsMultiple }) => openFileDialog('', allowsMultiple),
-  pickPhotos: ({ allowsMultiple }) => openFileDialog('image/*', allowsMultiple),
-  takePhoto: () => openFileDialog('image/*', false),
+  async pickPhotos({ allowsMultiple }) {
+    checkPermission('photos');
+    return openFileDialog('image/*', allowsMultiple);
+  },
+  async takePhoto() {
+    checkPermission('camera');
+    return openFileDialog('image/*', false);
+  },
   openPermissionSettings: async () => {},
 };
 
@@ -29,6 +40,13 @@ export const fileSystem: FileSystem = {
     await caches.delete(CACHE_NAME);
   },
 };
+
+/** A browser's file dialog needs no permission, so `?permissions=denied` imitates a denial. */
+function checkPermission(permission: PermissionDeniedError['permission']) {
+  if (new URLSearchParams(location.search).get('permissions') === 'denied') {
+    throw new PermissionDeniedError(permission);
+  }
+}
 
 function openFileDialog(accept: string, multiple: boolean): Promise<LocalFile[]> {
   return new Promise(resolve => {

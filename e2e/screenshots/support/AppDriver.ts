@@ -26,6 +26,11 @@ export class AppDriver {
     await this.pressTab(t(`claims:tabs.${tab}`));
   }
 
+  /** Denies the camera and photo permissions until the app is loaded again. */
+  async denyPermissions() {
+    await this.page.evaluate(() => history.replaceState(null, '', '?permissions=denied'));
+  }
+
   /** Presses the last match, which is the one in the topmost sheet. */
   async pressButton(name: string) {
     await this.page.getByRole('button', { name }).last().click();
