@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { t } from 'i18next';
 
 import { listInaccessibleControls } from './accessibility';
@@ -40,6 +40,10 @@ export class AppDriver {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  async selectOption(name: string) {
+    await this.page.getByRole('radio', { name }).click();
+  }
+
   async closeSheet() {
     await this.page
       .getByRole('button', { name: t('close'), exact: true })
@@ -51,17 +55,42 @@ export class AppDriver {
     await this.page.getByRole('textbox', { name, exact: true }).fill(text);
   }
 
-  /** Scrolls to `expectedText`, checks the controls' accessibility and captures each variant. */
+  /** Captures the screen once it shows `expectedText`. */
   async captureState(stateName: string, expectedText: string) {
-    await this.page
-      .getByText(expectedText)
-      .filter({ visible: true })
-      .first()
-      .scrollIntoViewIfNeeded();
+    await this.captureElement(stateName, this.page.getByText(expectedText));
+  }
+
+  /**
+   * Captures the states of `QueryView` while the request at `urlPattern` has no result.
+   * `loadScreen` must load the app and navigate to the screen.
+   */
+  async captureQueryStates(
+    screenName: string,
+    urlPattern: string,
+    loadScreen: () => Promise<void>,
+  ) {
+    await this.page.route(urlPattern, () => {});
+    await loadScreen();
+    const skeleton = this.page.getByRole('progressbar', { name: t('loading') });
+    await this.captureElement(`${screenName}-loading`, skeleton);
+
+    await this.page.route(urlPattern, route => route.fulfill({ status: 500 }));
+    await loadScreen();
+    await this.captureState(`${screenName}-load-error`, t('loadFailed'));
+
+    await this.page.route(urlPattern, route => route.abort());
+    await this.pressButton(t('retry'));
+    await this.captureState(`${screenName}-no-connection`, t('needsConnectionHint'));
+  }
+
+  /** Waits for `locator`, checks the controls' accessibility and captures each variant. */
+  private async captureElement(stateName: string, locator: Locator) {
+    const element = locator.filter({ visible: true }).first();
+    await element.waitFor();
     await this.page.waitForTimeout(TRANSITION_MS);
     expect
       .soft(await listInaccessibleControls(this.page), `inaccessible controls in ${stateName}`)
       .toEqual([]);
-    await captureVariants(this.page, this.language, stateName);
+    await captureVariants(element, this.language, stateName);
   }
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -15,12 +15,14 @@ const VARIANTS = [
   { name: '390-light', viewport: REGULAR_VIEWPORT, colorScheme: 'light', fontScale: 1 },
 ] as const;
 
-/** Writes `build/screenshots/<language>-<variant>/<stateName>.png` for each variant. */
-export async function captureVariants(page: Page, language: string, stateName: string) {
+/** Writes `build/screenshots/<language>-<variant>/<stateName>.png`, each with `element` in view. */
+export async function captureVariants(element: Locator, language: string, stateName: string) {
+  const page = element.page();
   for (const { name, viewport, colorScheme, fontScale } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.evaluate(applyStyleSheet, buildFontScaleCss(fontScale));
+    await element.scrollIntoViewIfNeeded();
     await page.screenshot({
       path: `build/screenshots/${language}-${name}/${stateName}.png`,
       animations: 'disabled',
