@@ -1,4 +1,4 @@
-import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
+import { isAxiosError, type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
 
 import type { FileSystem, LocalFile } from '../services/types';
 import { uploadFile, type StoredFile } from './generated/client';
@@ -30,8 +30,19 @@ export async function runTransfer<T>(
       onUploadProgress: handleProgress,
       onDownloadProgress: handleProgress,
     });
+  } catch (error) {
+    await decodeErrorBody(error);
+    throw error;
   } finally {
     clearTimeout(timer);
+  }
+}
+
+/** A download receives its error body as a Blob, which this replaces with the JSON that it holds. */
+async function decodeErrorBody(error: unknown): Promise<void> {
+  if (isAxiosError(error) && error.response?.data instanceof Blob) {
+    // React Native's Blob has no `text()`. A proxy's error body is not JSON.
+    error.response.data = await new Response(error.response.data).json().catch(() => undefined);
   }
 }
 
