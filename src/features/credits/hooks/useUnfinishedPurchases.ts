@@ -2,7 +2,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useSubmitTransaction } from './useSubmitTransaction';
-import { useServices } from '../../../shared/services';
+import { useServices, type StoreTransaction } from '../../../shared/services';
+import { confirmTransaction } from '../domain/purchaseState';
 
 /**
  * Resubmits the store's unfinished transactions at launch, on foreground, on reconnection and when
@@ -13,15 +14,30 @@ export function useUnfinishedPurchases() {
   const submitTransaction = useSubmitTransaction();
 
   useEffect(() => {
-    // A failure leaves the transaction in the store for the next attempt.
+    // A failed transaction stays unfinished, because its refund can be reversed or its own account
+    // can sign in. It is skipped until the next launch, sign-in or report from the store.
+    const failedIds = new Set<string>();
+
+    async function resubmitTransaction(transaction: StoreTransaction) {
+      const { status } = await confirmTransaction(transaction, submitTransaction);
+      if (status === 'failed') {
+        failedIds.add(transaction.id);
+      }
+    }
+
     async function resubmitTransactions() {
       const transactions = await billing.listUnfinishedTransactions().catch(() => []);
-      await Promise.allSettled(transactions.map(transaction => submitTransaction(transaction)));
+      await Promise.all(
+        transactions.filter(({ id }) => !failedIds.has(id)).map(resubmitTransaction),
+      );
     }
 
     resubmitTransactions();
     const unsubscribers = [
-      billing.subscribeToTransactions(resubmitTransactions),
+      billing.subscribeToTransactions(() => {
+        failedIds.clear();
+        resubmitTransactions();
+      }),
       focusManager.subscribe(isFocused => isFocused && resubmitTransactions()),
       onlineManager.subscribe(isOnline => isOnline && resubmitTransactions()),
     ];
