@@ -10,9 +10,12 @@ export function isConnectionError(error: unknown): boolean {
 /** Whether the server refused the request itself, so that sending it again cannot succeed. */
 export function isRefusal(error: unknown): boolean {
   const code = getErrorCode(error);
-  const isRateLimited =
-    isAxiosError(error) && error.response?.status === HttpStatusCode.TooManyRequests;
+  const isRateLimited = getHttpStatus(error) === HttpStatusCode.TooManyRequests;
   return code !== undefined && code !== 'unauthorized' && code !== 'internal' && !isRateLimited;
+}
+
+export function isConflict(error: unknown): boolean {
+  return getHttpStatus(error) === HttpStatusCode.Conflict;
 }
 
 export function getErrorCode(error: unknown): string | undefined {
@@ -25,6 +28,10 @@ export function getErrorMessage(error: unknown): string {
     return t('needsConnection');
   }
   return getErrorBody(error)?.message ?? t('unexpectedError');
+}
+
+function getHttpStatus(error: unknown): number | undefined {
+  return isAxiosError(error) ? error.response?.status : undefined;
 }
 
 /** The fields are absent when a proxy answers instead of the server. */

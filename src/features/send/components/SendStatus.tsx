@@ -1,6 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileUp from 'lucide-react-native/icons/file-up';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Send from 'lucide-react-native/icons/send';
@@ -15,11 +17,13 @@ import type { SendStage } from '../domain/sendStage';
 import type { SendScreenModel } from '../hooks/useSendScreen';
 
 const STAGES = {
-  sending: { icon: Send, tone: 'info', nextTab: 'Timeline' },
-  sent: { icon: CircleCheck, tone: 'success', nextTab: 'Timeline' },
-  granted: { icon: MailCheck, tone: 'success', nextTab: 'Timeline' },
-  closed: { icon: Archive, tone: 'neutral', nextTab: 'Timeline' },
-  empty: { icon: ListPlus, tone: 'info', nextTab: 'Counter' },
+  sending: { icon: Send, tone: 'info', action: 'showTimeline' },
+  sent: { icon: CircleCheck, tone: 'success', action: 'showTimeline' },
+  granted: { icon: MailCheck, tone: 'success', action: 'showTimeline' },
+  closed: { icon: Archive, tone: 'neutral', action: 'showTimeline' },
+  empty: { icon: ListPlus, tone: 'info', action: 'showCounter' },
+  estimateMissing: { icon: FileUp, tone: 'warning', action: 'addEstimate' },
+  estimateUnconfirmed: { icon: ListChecks, tone: 'warning', action: 'checkLines' },
 } as const;
 
 interface SendStatusProps {
@@ -31,7 +35,13 @@ interface SendStatusProps {
 /** Replaces the form while there is nothing to send. */
 export function SendStatus({ model, stage, revisions }: SendStatusProps) {
   const { t } = useTranslation('send');
-  const { icon, tone, nextTab } = STAGES[stage];
+  const { icon, tone, action } = STAGES[stage];
+  const actionHandlers = {
+    showTimeline: () => model.showTab('Timeline'),
+    showCounter: () => model.showTab('Counter'),
+    addEstimate: model.showEstimate,
+    checkLines: model.showEstimate,
+  };
   const recipient = revisions.at(0)?.recipient;
   const textKey = stage === 'sent' && !recipient ? 'markedSent' : stage;
   const reminderAt = model.claim.next_reminder_at;
@@ -57,9 +67,9 @@ export function SendStatus({ model, stage, revisions }: SendStatusProps) {
       </ScreenBody>
       <ScreenFooter>
         <Button
-          label={t(`showTab.${nextTab}`)}
+          label={t(`actions.${action}`)}
           variant={stage === 'sending' ? 'secondary' : 'primary'}
-          onPress={() => model.showTab(nextTab)}
+          onPress={actionHandlers[action]}
         />
       </ScreenFooter>
     </>

@@ -1,6 +1,14 @@
-import type { ClaimStatus, Comparison, SendOverview } from '../../../shared/api';
+import type { AnalysisBlocker, ClaimStatus, Comparison, SendOverview } from '../../../shared/api';
 
-export type SendStage = 'ready' | 'sending' | 'sent' | 'granted' | 'closed' | 'empty';
+export type SendStage =
+  | 'ready'
+  | 'sending'
+  | 'sent'
+  | 'granted'
+  | 'closed'
+  | 'empty'
+  | 'estimateMissing'
+  | 'estimateUnconfirmed';
 
 /**
  * A sent counter is ready again once its total changes, the insurer refuses it or the next
@@ -10,6 +18,7 @@ export function getSendStage(
   overview: SendOverview,
   claimStatus: ClaimStatus,
   comparison?: Comparison | null,
+  blocker?: AnalysisBlocker | null,
 ): SendStage {
   const latestRevision = overview.revisions.at(0);
   if (latestRevision?.state === 'sending') {
@@ -17,6 +26,9 @@ export function getSendStage(
   }
   if (claimStatus === 'closed') {
     return 'closed';
+  }
+  if (blocker) {
+    return blocker === 'lines_unconfirmed' ? 'estimateUnconfirmed' : 'estimateMissing';
   }
   if (overview.line_count === 0) {
     return 'empty';

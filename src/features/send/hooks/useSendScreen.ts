@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useAnalysisBlocker } from './useAnalysisBlocker';
 import { useSendMutations } from './useSendMutations';
 import { useSendOverviewQuery } from './useSendOverviewQuery';
 import type { Revision } from '../../../shared/api';
@@ -25,10 +26,12 @@ export function useSendScreen() {
   const { t } = useTranslation('send');
   const claim = useCurrentClaim();
   const navigation = useAppNavigation();
+  const showTab = useShowClaimTab();
   const queryClient = useQueryClient();
   const overviewQuery = useSendOverviewQuery(claim);
   const overview = overviewQuery.data;
   const comparison = useComparisonQuery(claim).data;
+  const blocker = useAnalysisBlocker(claim.id);
   const [isEnglishForced, setIsEnglishForced] = useState(false);
   const [isResending, setIsResending] = useState(false);
   const [openSheet, setOpenSheet] = useState<'editClaim' | 'markSent' | null>(null);
@@ -39,12 +42,21 @@ export function useSendScreen() {
     resetOptions: { keepDirtyValues: true },
     values: { recipient: overview?.recipient ?? '' },
   });
-  const stage = overview ? getSendStage(overview, claim.status, comparison) : 'ready';
+  const stage = overview ? getSendStage(overview, claim.status, comparison, blocker) : 'ready';
 
   function resetChoices() {
     setIsEnglishForced(false);
     setIsResending(false);
     setOpenSheet(null);
+  }
+
+  function showEstimate() {
+    const documentId = claim.baseline_document_id;
+    if (documentId) {
+      navigation.navigate('EstimateReview', { claimId: claim.id, documentId });
+    } else {
+      showTab('Documents');
+    }
   }
 
   return {
@@ -69,7 +81,8 @@ export function useSendScreen() {
     markSent: () => markSent.mutate(undefined, { onSuccess: resetChoices }),
     isRetrying: retry.isPending,
     retryRevision: (revision: Revision) => retry.mutate(revision.id),
-    showTab: useShowClaimTab(),
+    showTab,
+    showEstimate,
     showCompanyDetails: () => navigation.navigate('CompanyDetails'),
     showPreview: () => navigation.navigate('CounterPreview', { claimId: claim.id, language }),
     showRevision: ({ number, pdf_file_id }: Revision) =>

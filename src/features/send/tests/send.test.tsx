@@ -1,10 +1,16 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildOpenedClaim, stubClaims } from '../../../../test/builders/claim';
+import { buildFindings } from '../../../../test/builders/counter';
+import {
+  buildDocument,
+  buildEstimateReview,
+  stubDocuments,
+} from '../../../../test/builders/document';
 import { buildRevision, buildSendOverview } from '../../../../test/builders/sending';
 import { buildUser } from '../../../../test/builders/user';
 import { createFakeServices } from '../../../../test/fakes/services';
-import { listRequestBodies, mockApi, stubResponse } from '../../../../test/mockApi';
+import { listRequestBodies, mockApi, stubError, stubResponse } from '../../../../test/mockApi';
 import { pressButton, renderClaimTab, typeInto } from '../../../../test/renderApp';
 import type { SendOverview } from '../../../shared/api';
 
@@ -12,6 +18,8 @@ const CLAIM = buildOpenedClaim({ claim_number: '43-K812', carrier_name: 'Lone Pr
 const CLAIM_PATH = `/claims/${CLAIM.id}`;
 const SEND_PATH = `${CLAIM_PATH}/send`;
 const PDF_PATH = `${CLAIM_PATH}/counter/pdf`;
+const FINDINGS_PATH = `${CLAIM_PATH}/findings`;
+const ESTIMATE_PATH = `${CLAIM_PATH}/documents/${CLAIM.baseline_document_id}/estimate`;
 const SEND_LABEL = 'Send $4,644.50 counter';
 
 function stubOverview(overrides?: Partial<SendOverview>) {
@@ -226,6 +234,30 @@ test('company details are asked for before the first send', async () => {
 
   expect(await screen.findByRole('button', { name: 'Add company details' })).toBeOnTheScreen();
   expect(screen.queryByText(SEND_LABEL)).toBeNull();
+});
+
+test('a claim whose estimate was removed leads to Documents', async () => {
+  stubResponse('GET', FINDINGS_PATH, buildFindings({ blocker: 'estimate_missing' }));
+  stubDocuments([]);
+  stubOverview();
+  await renderClaimTab({ ...CLAIM, baseline_document_id: null }, 'Send');
+
+  await pressButton('Add the estimate');
+
+  expect(screen.getByRole('tab', { name: /^Documents/ })).toBeSelected();
+});
+
+test('a send refused for unconfirmed lines leads to the lines of the estimate', async () => {
+  stubError('POST', SEND_PATH, 409, { code: 'baseline_unconfirmed', message: 'Check the lines.' });
+  stubResponse('GET', ESTIMATE_PATH, buildEstimateReview(buildDocument()));
+  await renderSendTab();
+  await screen.findByText(SEND_LABEL);
+  stubResponse('GET', FINDINGS_PATH, buildFindings({ blocker: 'lines_unconfirmed' }));
+
+  await pressButton(SEND_LABEL);
+  await pressButton('Check the lines');
+
+  expect(await screen.findByText(/Valley metal/)).toBeOnTheScreen();
 });
 
 test('the claim number can be corrected before sending', async () => {
