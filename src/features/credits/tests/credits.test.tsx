@@ -8,12 +8,24 @@ import { listRequestBodies, mockApi, stubError, stubResponse } from '../../../..
 import { pressButton, renderApp } from '../../../../test/renderApp';
 
 const BUY_LABEL = 'Buy 5 credits for $119.99';
+const REFUSAL = {
+  code: 'receipt_of_other_account',
+  message: 'This purchase belongs to another account.',
+};
 
 async function renderCredits(nextOutcome: FakeOutcome = 'succeeded') {
   const services = createFakeServices();
   services.billing.nextOutcome = nextOutcome;
   await renderApp(services);
   await userEvent.press(await screen.findByLabelText('Credits'));
+  return services;
+}
+
+async function startPendingPurchase() {
+  stubResponse('POST', '/purchases', buildPurchase({ status: 'pending' }));
+  const services = await renderCredits('pending');
+  await pressButton(BUY_LABEL);
+  await screen.findByText('Confirming your payment');
   return services;
 }
 
@@ -81,22 +93,20 @@ test('a succeeded purchase is finished in the store', async () => {
   expect(billing.unfinishedTransactions).toEqual([]);
 });
 
-test('a pending purchase shows a spinner and stays unfinished', async () => {
-  stubResponse('POST', '/purchases', buildPurchase({ status: 'pending' }));
-  const { billing } = await renderCredits('pending');
+test('a pending purchase shows a spinner', async () => {
+  await startPendingPurchase();
 
-  await pressButton(BUY_LABEL);
-
-  await screen.findByText('Confirming your payment');
   expect(screen.getByLabelText(BUY_LABEL)).toBeBusy();
+});
+
+test('a pending purchase stays unfinished', async () => {
+  const { billing } = await startPendingPurchase();
+
   expect(billing.unfinishedTransactions).toHaveLength(1);
 });
 
 test('a pending purchase is polled until it succeeds', async () => {
-  stubResponse('POST', '/purchases', buildPurchase({ status: 'pending' }));
-  await renderCredits('pending');
-  await pressButton(BUY_LABEL);
-  await screen.findByText('Confirming your payment');
+  await startPendingPurchase();
 
   stubResponse('POST', '/purchases', buildPurchase());
 
@@ -113,14 +123,22 @@ test('a failed purchase shows the message of the provider', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/Your card has expired\./);
 });
 
-test('a refused receipt shows the reason and stays unfinished', async () => {
-  const message = 'This purchase belongs to another account.';
-  stubError('POST', '/purchases', 409, { code: 'receipt_of_other_account', message });
+test('a refused receipt shows the reason', async () => {
+  stubError('POST', '/purchases', 409, REFUSAL);
+  await renderCredits();
+
+  await pressButton(BUY_LABEL);
+
+  expect(await screen.findByText(REFUSAL.message)).toBeOnTheScreen();
+});
+
+test('a refused receipt stays unfinished', async () => {
+  stubError('POST', '/purchases', 409, REFUSAL);
   const { billing } = await renderCredits();
 
   await pressButton(BUY_LABEL);
 
-  await screen.findByText(message);
+  await screen.findByRole('alert');
   expect(billing.unfinishedTransactions).toHaveLength(1);
 });
 

@@ -40,6 +40,13 @@ async function takePhotoOffline() {
   return services;
 }
 
+async function takeRefusedPhoto() {
+  stubError('PUT', VALLEY_PATH, 415, { code: 'image_unreadable', message: 'Take it again.' });
+  await renderPhotos([NEEDED_VALLEY]);
+  await pressButton(/^Take photo/);
+  await screen.findByRole('alert');
+}
+
 function expectAttachment() {
   return waitFor(() =>
     expect(listRequestBodies('PUT', VALLEY_PATH)).toEqual([{ file_id: 'upload-1' }]),
@@ -114,13 +121,15 @@ test('a denied camera falls back to the file picker', async () => {
   await expectAttachment();
 });
 
-test('a refused photo shows the cause and does not count', async () => {
-  stubError('PUT', VALLEY_PATH, 415, { code: 'image_unreadable', message: 'Take it again.' });
-  await renderPhotos([NEEDED_VALLEY]);
+test('a refused photo shows the cause', async () => {
+  await takeRefusedPhoto();
 
-  await pressButton(/^Take photo/);
+  expect(screen.getByText('Take it again.')).toBeOnTheScreen();
+});
 
-  expect(await screen.findByText('Take it again.')).toBeOnTheScreen();
+test('a refused photo does not count as taken', async () => {
+  await takeRefusedPhoto();
+
   expect(screen.getByText('0 of 1 photo')).toBeOnTheScreen();
 });
 
