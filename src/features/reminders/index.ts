@@ -1,2 +1,3 @@
+export { NextReminderCard } from './components/NextReminderCard';
 export { useRequestNotificationPermission } from './hooks/notificationPermission';
 export { useReminderNotifications } from './hooks/useReminderNotifications';

@@ -11,7 +11,7 @@ import { useClaimsQuery } from '../../claims';
 import { listNotifications } from '../domain/listNotifications';
 
 export function useReminderNotifications() {
-  const hasPermission = useHasNotificationPermission();
+  const hasPermission = useHasNotificationPermission() ?? false;
   useLocalSchedule(hasPermission);
   usePushRegistration(hasPermission);
   useNotificationTaps();

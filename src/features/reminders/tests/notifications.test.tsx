@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOpenedClaim, stubClaims } from '../../../../test/builders/claim';
 import { createFakeServices } from '../../../../test/fakes/services';
-import { listRequestBodies, stubError } from '../../../../test/mockApi';
-import { renderApp, renderClaimTab } from '../../../../test/renderApp';
+import { listRequestBodies, stubError, stubResponse } from '../../../../test/mockApi';
+import { pressButton, renderApp, renderClaimTab } from '../../../../test/renderApp';
 
 const CLAIM = buildOpenedClaim({ status: 'sent', next_reminder_at: '2100-01-01T00:00:00.5Z' });
 
@@ -42,6 +42,31 @@ test('without permission, a due reminder shows only in the app', async () => {
 
   expect(await screen.findByText('Follow up today')).toBeOnTheScreen();
   expect(notifications.replaceScheduled).not.toHaveBeenCalled();
+});
+
+describe('turning notifications on from the timeline', () => {
+  async function renderTimelineWithoutPermission() {
+    const event = { id: 'event-1', at: '2027-01-08T16:00:00Z', type: 'followup', recipient: null };
+    stubResponse('GET', `/claims/${CLAIM.id}/timeline`, [event]);
+    return renderClaimTab(CLAIM, 'Timeline', createServices(false));
+  }
+
+  test('schedules the reminders if the prompt is accepted', async () => {
+    const { notifications } = await renderTimelineWithoutPermission();
+
+    await pressButton(/Turn on notifications/);
+
+    await waitFor(() => expect(notifications.replaceScheduled).toHaveBeenCalled());
+  });
+
+  test('opens the settings of the phone if the permission stays denied', async () => {
+    const { notifications, filePicker } = await renderTimelineWithoutPermission();
+    notifications.requestPermission.mockResolvedValue(false);
+
+    await pressButton(/Turn on notifications/);
+
+    await waitFor(() => expect(filePicker.openPermissionSettings).toHaveBeenCalled());
+  });
 });
 
 test('tapping a notification opens the timeline of its claim', async () => {

@@ -1,17 +1,10 @@
-import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  markCollected,
-  type Claim,
-  type Collection,
-  type CollectionItem,
-} from '../../../shared/api';
+import { markCollected, type Claim, type Collection } from '../../../shared/api';
 import { formatDate, formatMoney } from '../../../shared/format';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { getCurrentLanguage } from '../../../shared/i18n';
 import { useClaimMutation } from '../../../shared/query';
 import {
   AmountPanel,
@@ -23,6 +16,7 @@ import {
   SectionLabel,
   Text,
 } from '../../../shared/ui';
+import { getCollectionItemName } from '../domain/collectionItemName';
 
 export function CollectionCard({ claim, collection }: { claim: Claim; collection: Collection }) {
   const { t } = useTranslation('timeline');
@@ -49,7 +43,7 @@ export function CollectionCard({ claim, collection }: { claim: Claim; collection
         {collection.items.map((item, index) => (
           <View key={index} className="border-t border-border">
             <ListRow
-              title={getItemName(item, t)}
+              title={getCollectionItemName(item, t)}
               subtitle={t(`collection.kinds.${item.kind}`)}
               amount={formatMoney(item.amount)}
             />
@@ -69,8 +63,4 @@ export function CollectionCard({ claim, collection }: { claim: Claim; collection
       )}
     </Card>
   );
-}
-
-export function getItemName(item: CollectionItem, t: TFunction<'timeline'>): string {
-  return item.description?.[getCurrentLanguage()] ?? t('collection.depreciation');
 }

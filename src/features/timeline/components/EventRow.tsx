@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
@@ -12,13 +11,11 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { getItemName } from './CollectionCard';
 import type { TimelineEvent } from '../../../shared/api';
-import { formatDate, formatMoney } from '../../../shared/format';
+import { formatDate } from '../../../shared/format';
 import type { Tone } from '../../../shared/theme/tones';
 import { Icon, IconTile, Text } from '../../../shared/ui';
-
-const MAX_EXCERPT_LENGTH = 60;
+import { getEventTitle, listEventDetails } from '../domain/eventText';
 
 const APPEARANCES: Record<TimelineEvent['type'], { icon: LucideIcon; tone: Tone }> = {
   sent: { icon: Send, tone: 'info' },
@@ -33,11 +30,6 @@ const APPEARANCES: Record<TimelineEvent['type'], { icon: LucideIcon; tone: Tone 
   collected: { icon: Banknote, tone: 'success' },
 };
 
-interface Detail {
-  text: string;
-  maxLineCount?: number;
-}
-
 interface EventRowProps {
   event: TimelineEvent;
   /** Offered for an event that has a mail or a PDF. */
@@ -46,7 +38,7 @@ interface EventRowProps {
 
 export function EventRow({ event, onPress }: EventRowProps) {
   const { t } = useTranslation('timeline');
-  const title = getTitle(event, t);
+  const title = getEventTitle(event, t);
   const hasContent = event.type === 'sent' || 'sender' in event;
   const content = (
     <View className="flex-row gap-3 py-3">
@@ -62,7 +54,7 @@ export function EventRow({ event, onPress }: EventRowProps) {
         </View>
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
-            {listDetails(event, t).map(({ text, maxLineCount }, index) => (
+            {listEventDetails(event, t).map(({ text, maxLineCount }, index) => (
               <Text
                 key={index}
                 variant="secondary"
@@ -85,48 +77,4 @@ export function EventRow({ event, onPress }: EventRowProps) {
   ) : (
     content
   );
-}
-
-function getTitle(event: TimelineEvent, t: TFunction<'timeline'>): string {
-  if (event.type === 'sent' && event.revision_number > 1) {
-    return t('events.sentAgain', { number: event.revision_number });
-  }
-  return event.type === 'reminder' && event.collection
-    ? t('events.collectionReminder')
-    : t(`events.${event.type}`);
-}
-
-function listDetails(event: TimelineEvent, t: TFunction<'timeline'>): Detail[] {
-  // An email address has no space to wrap at.
-  const describeRecipient = (recipient?: string | null) => ({
-    text: recipient ?? t('events.outsideApp'),
-    maxLineCount: 1,
-  });
-  switch (event.type) {
-    case 'sent':
-      return [{ text: formatMoney(event.total) }, describeRecipient(event.recipient)];
-    case 'insurer_reply':
-    case 'automatic_reply':
-    case 'bounce':
-      return [{ text: createExcerpt(event.text || event.subject) }];
-    case 'status_change':
-      return [{ text: t(`status.${event.status}`, { ns: 'claims' }) }];
-    case 'reminder':
-      return (event.collection?.items ?? []).map(item => ({
-        text: `${getItemName(item, t)} ${formatMoney(item.amount)}`,
-      }));
-    case 'followup':
-    case 'followup_failure':
-      return [describeRecipient(event.recipient)];
-    case 'collected':
-      return [{ text: formatMoney(event.total) }];
-    case 'job_complete':
-      return [];
-  }
-}
-
-function createExcerpt(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_EXCERPT_LENGTH).join('').trim() + ellipsis;
 }

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 
-import { MailCard } from './MailSheet';
+import { MailCard } from './MailCard';
 import type { Claim } from '../../../shared/api';
 import { Button, Card, Notice, QueryView, Sheet } from '../../../shared/ui';
 import { useFollowupCard } from '../hooks/useFollowupCard';

@@ -1,8 +1,9 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
+import { MailCard } from './MailCard';
 import type { Document, ReceivedMail } from '../../../shared/api';
-import { Card, CardList, ListRow, Notice, Sheet, Text } from '../../../shared/ui';
+import { CardList, ListRow, Notice, Sheet } from '../../../shared/ui';
 
 interface MailSheetProps {
   mail: ReceivedMail;
@@ -41,25 +42,5 @@ export function MailSheet({ mail, documents, onShowFiles, onClose }: MailSheetPr
         text={mail.text}
       />
     </Sheet>
-  );
-}
-
-export function MailCard({
-  subject,
-  addressLine,
-  text,
-}: {
-  subject: string;
-  addressLine: string;
-  text: string;
-}) {
-  return (
-    <Card>
-      <Text variant="bodyStrong">{subject}</Text>
-      <Text variant="secondary" color="muted-foreground" className="-mt-2" selectable>
-        {addressLine}
-      </Text>
-      <Text selectable>{text}</Text>
-    </Card>
   );
 }

@@ -12,12 +12,13 @@ import {
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useAppNavigation } from '../../../shared/navigation';
 import { invalidateClaim, queryKeys } from '../../../shared/query';
-import { useCurrentClaim } from '../../claims';
+import { useCurrentClaim, useShowClaimTab } from '../../claims';
 import { useDocumentsQuery } from '../../documents';
 
 export function useTimelineScreen() {
   const claim = useCurrentClaim();
   const navigation = useAppNavigation();
+  const showTab = useShowClaimTab();
   const queryClient = useQueryClient();
   const isOpened = claim.opened_at !== null;
   const [selectedMail, setSelectedMail] = useState<ReceivedMail | null>(null);
@@ -52,6 +53,7 @@ export function useTimelineScreen() {
     selectedMail,
     closeMail: () => setSelectedMail(null),
     showFiles,
+    showSendTab: () => showTab('Send'),
     showEvent(event: TimelineEvent, title: string) {
       if (event.type === 'sent') {
         showFiles(title, [event.pdf_file_id]);

@@ -1,11 +1,11 @@
-import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
+import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import type { TimelineEvent } from '../../../shared/api';
-import { formatDate } from '../../../shared/format';
-import { CardList, CardListItem, EmptyState, Notice, QueryView } from '../../../shared/ui';
+import { Button, CardList, CardListItem, EmptyState, QueryView } from '../../../shared/ui';
+import { NextReminderCard } from '../../reminders';
 import { CollectionCard } from '../components/CollectionCard';
 import { ComparisonCard } from '../components/ComparisonCard';
 import { EventRow } from '../components/EventRow';
@@ -24,7 +24,11 @@ export function TimelineScreen() {
       <QueryView query={model.eventsQuery}>
         {events =>
           events.length === 0 ? (
-            <EmptyState icon={Clock} title={t('empty.title')} message={t('empty.message')} />
+            <EmptyState icon={Clock} title={t('empty.title')} message={t('empty.message')}>
+              {model.isOpened && (
+                <Button label={t('empty.action')} icon={Send} onPress={model.showSendTab} />
+              )}
+            </EmptyState>
           ) : (
             <EventList events={events} model={model} />
           )
@@ -73,7 +77,6 @@ function EventList({ events, model }: { events: TimelineEvent[]; model: Timeline
 }
 
 function SummaryCards({ model: { claim, collection, comparison } }: { model: TimelineModel }) {
-  const { t } = useTranslation('timeline');
   return (
     <>
       {claim.has_due_followup && <FollowupCard claim={claim} />}
@@ -84,11 +87,7 @@ function SummaryCards({ model: { claim, collection, comparison } }: { model: Tim
         <ComparisonCard key={comparison.revision_number} claim={claim} comparison={comparison} />
       )}
       {!claim.has_due_followup && claim.next_reminder_at && (
-        <Notice
-          tone="neutral"
-          icon={Bell}
-          title={t('nextReminder', { date: formatDate(claim.next_reminder_at) })}
-        />
+        <NextReminderCard dueAt={claim.next_reminder_at} />
       )}
     </>
   );

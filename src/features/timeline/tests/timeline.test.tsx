@@ -25,6 +25,15 @@ beforeEach(() => {
   stubResponse('GET', `${PATH}/comparison`, buildComparison());
 });
 
+test('an empty timeline leads to the Send tab', async () => {
+  stubResponse('GET', `${PATH}/timeline`, []);
+  await renderClaimTab(buildOpenedClaim(), 'Timeline');
+
+  await pressButton('Send the counter');
+
+  expect(screen.getByRole('tab', { name: 'Send' })).toBeSelected();
+});
+
 test('a reply opens with its whole text', async () => {
   await renderClaimTab(CLAIM, 'Timeline');
 
