@@ -35,8 +35,10 @@ test('tabs of a draft', async ({ app, api }) => {
   await app.captureState('roof-invalid', t('roofQuestions:required.prior_covering'));
   await app.pressTab(t('claims:tabs.Findings'));
   await app.captureState('findings-no-estimate', t('findings:estimate_missing.title'));
-  await app.pressTab(t('claims:tabs.Counter'));
-  await app.captureState('counter-locked', t('claims:locked.Counter'));
+  for (const tab of ['Counter', 'Photos', 'Send'] as const) {
+    await app.pressTab(t(`claims:tabs.${tab}`));
+    await app.captureState(`${tab.toLowerCase()}-locked`, t(`claims:locked.${tab}`));
+  }
   await app.pressTab(t('claims:tabs.Timeline'));
   await app.captureState('timeline-empty', t('timeline:empty.title'));
 });
@@ -67,20 +69,8 @@ test('no findings', async ({ app, api }) => {
   await app.captureState('send-empty', t('send:status.empty.title'));
 });
 
-test('opened claim', async ({ app, api, context }) => {
+test('opened claim', async ({ app, api }) => {
   await createLargeClaim(api);
   await app.loadClaim('Findings');
   await app.captureState('findings', SIX_FIGURE_TOTAL);
-  await app.pressButton(t('findings:showCounter'));
-  await app.captureState('counter', t('counter:groups.missing'));
-  await context.setOffline(true);
-  await app.captureState('counter-offline', t('counter:included'));
-  await context.setOffline(false);
-  await app.pressButton(t('counter:editLine', { description: '' }));
-  await app.captureState('counter-editor', t('counter:editor.title'));
-  await app.closeSheet();
-  await app.captureState('counter-manual-line', t('counter:groups.manual'));
-  await app.pressButton(t('counter:addLine'));
-  await app.pressButton(t('save'));
-  await app.captureState('counter-editor-invalid', t('validation.required'));
 });

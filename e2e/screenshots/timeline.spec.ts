@@ -1,8 +1,37 @@
 import { t } from 'i18next';
 
-import { ADJUSTER_EMAIL, createLargeSentClaim } from './support/claims';
+import { ADJUSTER_EMAIL, createLargeClaim, createLargeSentClaim } from './support/claims';
 import { test } from './support/fixtures';
+import { editResponses } from './support/responses';
+import type { Collection, Comparison } from '../../src/shared/api/generated/client';
 import { expect } from '../support/fixtures';
+
+test('timeline without data', async ({ app, api, page }) => {
+  await createLargeClaim(api);
+  await app.captureQueryStates('timeline', '**/timeline', () => app.loadClaim('Timeline'));
+  await page.unrouteAll();
+  await app.pressButton(t('retry'));
+  await app.captureState('timeline-unsent', t('timeline:empty.title'));
+});
+
+test('waiting for a reply', async ({ app, api, context }) => {
+  await createLargeSentClaim(api);
+  await app.loadClaim('Timeline');
+  await app.captureState('timeline-notifications-denied', t('reminders:permission.action'));
+  await context.grantPermissions(['notifications']);
+  await app.loadClaim('Timeline');
+  await app.captureState('timeline', t('timeline:comparison.requested'));
+  await context.setOffline(true);
+  await app.captureState('timeline-offline', t('timeline:events.sent'));
+});
+
+test('follow-up without a recipient', async ({ app, api, page }) => {
+  await createLargeSentClaim(api);
+  await api.post('dev/clock', { data: { days: 7 } });
+  await page.route('**/followup', route => route.fulfill({ json: null }));
+  await app.loadClaim('Timeline');
+  await app.captureState('timeline-followup-portal', t('timeline:followup.portalMessage'));
+});
 
 test('follow-up', async ({ app, api }) => {
   await createLargeSentClaim(api);
@@ -43,6 +72,38 @@ test('revised estimate', async ({ app, api }) => {
   await app.closeSheet();
   await app.pressTab(t('claims:tabs.Send'));
   await app.captureState('send-granted', t('send:status.granted.title'));
+  await app.pressButton(t('send:actions.showTimeline'));
+  await app.pressButton(t('timeline:comparison.askAgain'));
+  await app.pressButton(t('counter:next'));
+  await app.pressTab(t('claims:tabs.Timeline'));
+  await app.captureState('timeline-superseded', t('timeline:comparison.continue', { number: 2 }));
+});
+
+test('revised estimate that does not reconcile', async ({ app, api, page }) => {
+  await createLargeSentClaim(api);
+  await editResponses<Comparison>(page, '**/comparison', comparison => {
+    comparison.needs_line_confirmation = true;
+  });
+  await app.loadClaim('Timeline');
+  await app.captureState('timeline-unconfirmed', t('timeline:comparison.unconfirmed'));
+});
+
+test('denial', async ({ app, api }) => {
+  const claimPath = await createLargeSentClaim(api);
+  await api.post(`${claimPath}/status`, { data: { status: 'denied' } });
+  await app.loadClaim('Timeline');
+  await app.captureState('timeline-denied', t('timeline:comparison.revise'));
+});
+
+test('nothing to collect', async ({ app, api, page }) => {
+  await createLargeSentClaim(api);
+  await editResponses<Collection>(page, '**/collection', collection => {
+    collection.items = [];
+  });
+  await app.loadClaim('Timeline');
+  await app.pressButton(t('timeline:completion.action'));
+  await app.pressButton(t('timeline:completion.confirm'));
+  await app.captureState('timeline-nothing-withheld', t('timeline:collection.nothingWithheld'));
 });
 
 test('collection', async ({ app, api }) => {
@@ -57,4 +118,9 @@ test('collection', async ({ app, api }) => {
   await app.captureState('timeline-collection-confirm', t('timeline:collection.confirmMessage'));
   await app.pressButton(t('timeline:collection.confirm'));
   await app.captureState('timeline-collected', t('timeline:closeClaim'));
+  await app.pressButton(t('timeline:closeClaim'));
+  await app.captureState('timeline-closed', t('timeline:reopen'));
+  await app.captureState('timeline-events', t('timeline:events.collectionReminder'));
+  await app.pressTab(t('claims:tabs.Send'));
+  await app.captureState('send-closed', t('send:status.closed.title'));
 });

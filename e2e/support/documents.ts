@@ -32,13 +32,13 @@ export async function uploadSampleEstimate(
   return id;
 }
 
-/** Presses a button that opens the browser's file dialog, and chooses `files` there. */
+/** Presses the last button named `buttonName`, and chooses `files` in the dialog that it opens. */
 export async function chooseFiles(
   page: Page,
   buttonName: string,
   files: Parameters<FileChooser['setFiles']>[0],
 ) {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
+  await page.getByRole('button', { name: buttonName }).last().click();
   await (await fileChooser).setFiles(files);
 }
