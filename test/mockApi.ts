@@ -25,6 +25,11 @@ export function stubError(method: Method, path: string, status: number, body: Er
   mockApi[MATCHERS[method]](path).reply(status, body);
 }
 
+/** Leaves the route's requests pending. */
+export function stubNoResponse(method: Method, path: string) {
+  mockApi[MATCHERS[method]](path).reply(() => new Promise(() => {}));
+}
+
 /** The JSON bodies that the app has sent to a route, oldest first. */
 export function listRequestBodies(method: Method, path: string): unknown[] {
   return mockApi.history

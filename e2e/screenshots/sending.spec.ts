@@ -43,11 +43,12 @@ test('sending', async ({ app, api, page }) => {
   await createLargeClaim(api);
   await app.loadClaim('Send');
   await page.locator('canvas').waitFor();
-  await app.captureState('send-no-company', t('send:company.title'));
+  await app.captureState('send-no-company', t('send:company.action'));
   await app.pressButton(t('send:company.action'));
   await app.typeInto(t('settings:company.name'), LONG_COMPANY_NAME);
   await app.pressButton(t('save'));
-  await app.captureState('send', ' KB');
+  await page.getByRole('button', { name: t('send:pdf.share'), disabled: false }).waitFor();
+  await app.captureState('send', t('send:send', { amount: SIX_FIGURE_TOTAL }));
   await app.pressButton(t('send:pdf.preview'));
   await page.locator('canvas').nth(1).waitFor();
   await app.captureState('send-preview', t('send:pdf.share'));

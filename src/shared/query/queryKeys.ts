@@ -19,13 +19,14 @@ export const queryKeys = {
   roofPrefill: (claimId: string, selection: object) => ['claim', claimId, 'roofPrefill', selection],
   findings: (claimId: string) => ['claim', claimId, 'findings'],
   counter: (claimId: string) => ['claim', claimId, 'counter'],
-  counterPdf: (claimId: string, language: string) => ['claim', claimId, 'pdf', language, TRANSIENT],
   photos: (claimId: string) => ['claim', claimId, 'photos'],
   sending: (claimId: string) => ['claim', claimId, 'sending'],
   timeline: (claimId: string) => ['claim', claimId, 'timeline'],
   comparison: (claimId: string) => ['claim', claimId, 'comparison'],
   collection: (claimId: string) => ['claim', claimId, 'collection'],
   followup: (claimId: string) => ['claim', claimId, 'followup', TRANSIENT],
+  counterPdfs: ['counterPdf'],
+  counterPdf: (claimId: string, language: string) => ['counterPdf', claimId, language, TRANSIENT],
   documentUploads: (claimId: string) => ['documentUploads', claimId, TRANSIENT],
   file: (fileId: string) => ['file', fileId, TRANSIENT],
   addressSuggestions: (text: string) => ['addressSuggestions', text, TRANSIENT],
@@ -38,12 +39,16 @@ export function isPersistedKey(queryKey: QueryKey): boolean {
 
 /** Refetches everything about a claim, and the list that shows it. */
 export async function invalidateClaim(queryClient: QueryClient, claimId: string): Promise<void> {
+  // Not awaited: a PDF with photos takes seconds to download.
+  invalidateCounterPdfs(queryClient);
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: queryKeys.claim(claimId) }),
     queryClient.invalidateQueries({ queryKey: queryKeys.claims }),
   ]);
 }
 
-export function invalidateCounterPdfs(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[2] === 'pdf' });
+export async function invalidateCounterPdfs(queryClient: QueryClient): Promise<void> {
+  // A download in progress lacks the change, and its result would count as fresh.
+  await queryClient.cancelQueries({ queryKey: queryKeys.counterPdfs });
+  await queryClient.invalidateQueries({ queryKey: queryKeys.counterPdfs });
 }

@@ -32,13 +32,13 @@ export function RevisionList({ revisions, onView }: RevisionListProps) {
           const summary = joinDetails(
             t(`history.state.${revision.state}`),
             formatTimeOrDate(revision.sent_at ?? revision.created_at),
-            formatMoney(revision.total),
           );
           return (
             <ListRow
               key={revision.id}
               {...STATE_STYLES[revision.state]}
               title={t('history.revision', { number: revision.number })}
+              value={formatMoney(revision.total)}
               subtitle={`${summary}\n${revision.recipient ?? t('history.markedSent')}`}
               onPress={() => onView(revision)}
             />

@@ -22,21 +22,27 @@ interface SendFormProps {
 export function SendForm({ model, overview }: SendFormProps) {
   const { t } = useTranslation('send');
   const latestRevision = overview.revisions.at(0);
+  const isUndelivered = latestRevision !== undefined && latestRevision.state !== 'sent';
+  const pdfCard = (
+    <PdfCard claimId={model.claim.id} language={model.language} onPreview={model.showPreview} />
+  );
   return (
     <>
       <ScreenBody onRefresh={model.refreshClaim}>
-        {latestRevision && latestRevision.state !== 'sent' && (
+        {isUndelivered ? (
           <DeliveryFailure
             revision={latestRevision}
             isRetrying={model.isRetrying}
             onRetry={model.retryRevision}
           />
+        ) : (
+          pdfCard
         )}
-        <PdfCard claimId={model.claim.id} language={model.language} onPreview={model.showPreview} />
         <RecipientField
           control={model.form.control}
           estimateRecipient={overview.estimate_recipient}
         />
+        {isUndelivered && pdfCard}
         <SendWarnings
           overview={overview}
           language={model.language}

@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -56,6 +57,15 @@ export function SendStatus({ model, stage, revisions }: SendStatusProps) {
           <Text color="muted-foreground" className="max-w-full text-center">
             {t(`status.${textKey}.message`, { recipient })}
           </Text>
+          {textKey === 'markedSent' && (
+            <Button
+              label={t('claimEmail.copy')}
+              icon={Copy}
+              variant="secondary"
+              className="max-w-full"
+              onPress={model.copyClaimEmail}
+            />
+          )}
           {stage === 'sent' && reminderAt !== null && (
             <Badge icon={Bell} label={t('reminderOn', { date: formatDate(reminderAt) })} />
           )}

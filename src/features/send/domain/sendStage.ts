@@ -11,8 +11,8 @@ export type SendStage =
   | 'estimateUnconfirmed';
 
 /**
- * A sent counter is ready again once its total changes, the insurer refuses it or the next
- * supplement starts. At `granted`, the server refuses a send, which could repeat approved lines.
+ * A sent counter is ready again once its total changes, the insurer denies it or the next
+ * supplement starts. At `granted`, a send could repeat approved lines.
  */
 export function getSendStage(
   overview: SendOverview,
@@ -36,17 +36,18 @@ export function getSendStage(
   if (comparison?.is_superseded && comparison.revision_number === latestRevision?.number) {
     return 'ready';
   }
-  if (comparison && mayHaveGrantedLines(comparison)) {
+  if (comparison && mayHaveGrantedLines(comparison, claimStatus)) {
     return 'granted';
   }
   const isUnchanged = latestRevision?.state === 'sent' && latestRevision.total === overview.total;
-  const wasRefused = claimStatus === 'denied' || claimStatus === 'partially_approved';
-  return isUnchanged && !wasRefused ? 'sent' : 'ready';
+  return isUnchanged && claimStatus !== 'denied' ? 'sent' : 'ready';
 }
 
-function mayHaveGrantedLines(comparison: Comparison): boolean {
+function mayHaveGrantedLines(comparison: Comparison, claimStatus: ClaimStatus): boolean {
   return (
     !comparison.is_superseded &&
-    (Number(comparison.granted_total) > 0 || comparison.needs_line_confirmation)
+    (Number(comparison.granted_total) > 0 ||
+      comparison.needs_line_confirmation ||
+      claimStatus === 'partially_approved')
   );
 }

@@ -13,7 +13,9 @@ import { emailSchema } from '../../../shared/forms';
 import { getCurrentLanguage } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { invalidateClaim } from '../../../shared/query';
+import { useServices } from '../../../shared/services';
 import { useAccountQuery } from '../../../shared/session';
+import { showToast } from '../../../shared/ui';
 import { useCurrentClaim, useShowClaimTab } from '../../claims';
 import { useComparisonQuery } from '../../timeline';
 import { getSendStage } from '../domain/sendStage';
@@ -24,6 +26,7 @@ export type SendScreenModel = ReturnType<typeof useSendScreen>;
 
 export function useSendScreen() {
   const { t } = useTranslation('send');
+  const { sharing } = useServices();
   const claim = useCurrentClaim();
   const navigation = useAppNavigation();
   const showTab = useShowClaimTab();
@@ -81,6 +84,10 @@ export function useSendScreen() {
     markSent: () => markSent.mutate(undefined, { onSuccess: resetChoices }),
     isRetrying: retry.isPending,
     retryRevision: (revision: Revision) => retry.mutate(revision.id),
+    copyClaimEmail() {
+      sharing.copyText(claim.inbound_email);
+      showToast('success', t('claimEmail.copied'));
+    },
     showTab,
     showEstimate,
     showCompanyDetails: () => navigation.navigate('CompanyDetails'),

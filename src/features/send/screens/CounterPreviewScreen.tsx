@@ -38,9 +38,11 @@ export function CounterPreviewScreen() {
           )
         }
       </QueryView>
-      <ScreenFooter>
-        <Button label={t('pdf.share')} icon={Share} isDisabled={!canShare} onPress={sharePdf} />
-      </ScreenFooter>
+      {pdfQuery.data && (
+        <ScreenFooter>
+          <Button label={t('pdf.share')} icon={Share} isDisabled={!canShare} onPress={sharePdf} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -10,7 +10,13 @@ import {
 import { buildRevision, buildSendOverview } from '../../../../test/builders/sending';
 import { buildUser } from '../../../../test/builders/user';
 import { createFakeServices } from '../../../../test/fakes/services';
-import { listRequestBodies, mockApi, stubError, stubResponse } from '../../../../test/mockApi';
+import {
+  listRequestBodies,
+  mockApi,
+  stubError,
+  stubNoResponse,
+  stubResponse,
+} from '../../../../test/mockApi';
 import { pressButton, renderClaimTab, typeInto } from '../../../../test/renderApp';
 import type { SendOverview } from '../../../shared/api';
 
@@ -81,6 +87,18 @@ test('the PDF is downloaded again after the company details change', async () =>
   stubResponse('PATCH', '/account', buildUser({ company_name: 'Summit Roofing' }));
   await renderSendTab({ is_company_missing: true });
   await screen.findByText(/^3 pages/);
+  await pressButton('Add company details');
+
+  await typeInto('Company name', 'Summit Roofing');
+  await pressButton('Save');
+
+  await waitFor(() => expect(listRequestBodies('GET', PDF_PATH)).toHaveLength(2));
+});
+
+test('a download in progress restarts after the company details change', async () => {
+  stubResponse('PATCH', '/account', buildUser({ company_name: 'Summit Roofing' }));
+  stubNoResponse('GET', PDF_PATH);
+  await renderSendTab({ is_company_missing: true });
   await pressButton('Add company details');
 
   await typeInto('Company name', 'Summit Roofing');
@@ -227,6 +245,25 @@ test('Mark as sent needs no recipient', async () => {
   await pressButton('Mark as sent');
 
   await expectRequests(`${CLAIM_PATH}/mark-sent`, [{ language: 'en' }]);
+});
+
+test('Mark as sent does not wait for a download of the PDF', async () => {
+  stubResponse('POST', `${CLAIM_PATH}/mark-sent`, buildRevision({ recipient: null }));
+  stubNoResponse('GET', PDF_PATH);
+  await renderSendTab();
+  await pressButton(/^Sent it another way/);
+
+  await pressButton('Mark as sent');
+
+  await waitFor(() => expect(screen.queryByText('Mark as sent?')).not.toBeOnTheScreen());
+});
+
+test('a counter marked as sent offers to copy the email address of the claim', async () => {
+  const { sharing } = await renderSendTab({ revisions: [buildRevision({ recipient: null })] });
+
+  await pressButton('Copy the claim’s email');
+
+  expect(sharing.copyText).toHaveBeenCalledWith(CLAIM.inbound_email);
 });
 
 test('company details are asked for before the first send', async () => {

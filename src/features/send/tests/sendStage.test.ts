@@ -20,6 +20,12 @@ test('a partly granted counter offers no send', () => {
   expect(getSendStage(SENT_OVERVIEW, 'partially_approved', buildComparison())).toBe('granted');
 });
 
+test('a partial approval offers no send before its lines are marked', () => {
+  const comparison = buildComparison({ granted_total: '0.00' });
+
+  expect(getSendStage(SENT_OVERVIEW, 'partially_approved', comparison)).toBe('granted');
+});
+
 test('the next supplement is ready even when its total equals the sent one', () => {
   const comparison = buildComparison({ is_superseded: true, granted_total: '0.00' });
 
