@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 
-import { createLargeClaim } from './support/claims';
+import { createLargeClaim, SIX_FIGURE_LINE } from './support/claims';
 import { test } from './support/fixtures';
 import { editResponses } from './support/responses';
 import type { Counter } from '../../src/shared/api/generated/client';
+import { getCurrentLanguage } from '../../src/shared/i18n';
 
 test.beforeEach(({ api }) => createLargeClaim(api));
 
@@ -13,22 +14,29 @@ test('counter without data', async ({ app }) => {
 
 test('lines', async ({ app, context }) => {
   await app.loadClaim('Counter');
-  await app.captureState('counter', t('counter:groups.missing'));
-  await app.captureState('counter-manual-line', t('counter:estimateNote'));
+  await app.captureState('counter', t('counter:addLine'));
+  await app.captureState('counter-notes', t('counter:estimateNote'));
   await context.setOffline(true);
-  await app.captureState('counter-offline', t('counter:groups.missing'));
+  await app.captureState('counter-offline', t('counter:addLine'));
 });
 
 test('lines with notices', async ({ app, page }) => {
-  await editResponses<Counter>(page, '**/counter', ({ lines: [editedLine, excludedLine] }) => {
-    editedLine.is_edited = true;
-    editedLine.review_reason = 'finding_changed';
-    excludedLine.included = false;
-    excludedLine.exclusion_reason = 'counted_in_waste';
-  });
+  await editResponses<Counter>(
+    page,
+    '**/counter',
+    ({ lines: [editedLine, excludedLine, grantedLine] }) => {
+      editedLine.is_edited = true;
+      editedLine.review_reason = 'finding_changed';
+      excludedLine.included = false;
+      excludedLine.exclusion_reason = 'counted_in_waste';
+      grantedLine.included = false;
+      grantedLine.exclusion_reason = 'already_granted';
+    },
+  );
   await app.loadClaim('Counter');
   await app.captureState('counter-review', t('counter:review.finding_changed.title'));
   await app.captureState('counter-excluded', t('counter:exclusionReasons.counted_in_waste'));
+  await app.captureState('counter-granted', t('counter:exclusionReasons.already_granted'));
 });
 
 test('editing a generated line', async ({ app, page }) => {
@@ -56,7 +64,9 @@ test('editing a manual line', async ({ app }) => {
   await app.pressButton(t('save'));
   await app.captureState('counter-editor-invalid', t('validation.required'));
   await app.closeSheet();
-  await app.pressButton(t('counter:editLine', { description: '' }));
+  await app.pressButton(
+    t('counter:editLine', { description: SIX_FIGURE_LINE.description[getCurrentLanguage()] }),
+  );
   await app.captureState('counter-editor-manual', t('counter:editor.title'));
   await app.pressButton(t('counter:delete.action'));
   await app.captureState('counter-delete', t('counter:delete.title'));

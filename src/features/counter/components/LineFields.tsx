@@ -35,6 +35,7 @@ export function LineFields({ editor }: { editor: LineEditor }) {
         label={t('editor.justification')}
         placeholder={t('editor.justificationPlaceholder')}
         multiline
+        className="!min-h-44"
       />
       {editor.isManual && (
         <FormTextField
@@ -53,11 +54,12 @@ export function LineFields({ editor }: { editor: LineEditor }) {
 function AmountFields({ editor: { form, isManual } }: { editor: LineEditor }) {
   const { t } = useTranslation('counter');
   const unit = form.watch('unit');
-  const numberProps = { ...NUMBER_INPUT_PROPS, control: form.control };
+  // With `w-0`, each label sets the width of its column, so that the columns stack at large text.
+  const numberProps = { ...NUMBER_INPUT_PROPS, control: form.control, className: 'w-0' };
   return (
     <>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-3">
+        <View className="min-w-32 max-w-full grow">
           <FormTextField
             {...numberProps}
             name="quantity"
@@ -65,7 +67,7 @@ function AmountFields({ editor: { form, isManual } }: { editor: LineEditor }) {
             unit={unit}
           />
         </View>
-        <View className="flex-1">
+        <View className="min-w-32 max-w-full grow">
           <FormTextField
             {...numberProps}
             name="unit_price"

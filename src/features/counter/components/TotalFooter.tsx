@@ -4,15 +4,17 @@ import { View } from 'react-native';
 import type { Counter } from '../../../shared/api';
 import { formatMoney } from '../../../shared/format';
 import { Button, ScreenFooter, Text } from '../../../shared/ui';
+import type { NextTab } from '../hooks/useCounterScreen';
 
 interface TotalFooterProps {
   counter: Counter;
   /** Whether a toggle is waiting for the server's new total. */
   isOutdated: boolean;
+  nextTab: NextTab;
   onNext(): void;
 }
 
-export function TotalFooter({ counter, isOutdated, onNext }: TotalFooterProps) {
+export function TotalFooter({ counter, isOutdated, nextTab, onNext }: TotalFooterProps) {
   const { t } = useTranslation('counter');
   return (
     <ScreenFooter>
@@ -25,7 +27,7 @@ export function TotalFooter({ counter, isOutdated, onNext }: TotalFooterProps) {
             {formatMoney(counter.recoverable_total)}
           </Text>
         </View>
-        <Button label={t('next')} className="max-w-full grow !px-2" onPress={onNext} />
+        <Button label={t(`next.${nextTab}`)} className="max-w-full grow !px-2" onPress={onNext} />
       </View>
     </ScreenFooter>
   );

@@ -1,6 +1,7 @@
 import type { CounterLine } from '../../../shared/api';
 
-const GROUP_KEYS = ['missing', 'quantity_increase', 'manual'] as const;
+/** A new manual line appears beside the button that adds it, and granted lines come last. */
+const GROUP_KEYS = ['manual', 'missing', 'quantity_increase', 'granted'] as const;
 
 export function isManualLine(line: CounterLine): boolean {
   return line.rule === null;
@@ -10,7 +11,14 @@ export function isManualLine(line: CounterLine): boolean {
 export function groupLines(lines: CounterLine[]) {
   const groups = GROUP_KEYS.map(key => ({
     key,
-    data: lines.filter(line => (isManualLine(line) ? 'manual' : line.kind) === key),
+    data: lines.filter(line => getGroupKey(line) === key),
   }));
   return groups.filter(group => group.data.length > 0);
+}
+
+function getGroupKey(line: CounterLine): (typeof GROUP_KEYS)[number] {
+  if (line.exclusion_reason === 'already_granted') {
+    return 'granted';
+  }
+  return isManualLine(line) ? 'manual' : line.kind;
 }

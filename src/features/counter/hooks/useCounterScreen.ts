@@ -7,9 +7,11 @@ import type { CounterLine } from '../../../shared/api';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useCurrentClaim, useShowClaimTab } from '../../claims';
+import { getPhotosQueryOptions } from '../../photos';
 import { groupLines } from '../domain/lineGroups';
 
 export type CounterModel = ReturnType<typeof useCounterScreen>;
+export type NextTab = 'Photos' | 'Send';
 
 export function useCounterScreen() {
   const claimId = useCurrentClaim().id;
@@ -18,6 +20,8 @@ export function useCounterScreen() {
   const [editor, setEditor] = useState<{ line?: CounterLine } | null>(null);
   const counterQuery = useQuery(getCounterQueryOptions(claimId));
   const inclusion = useLineInclusion(claimId, counterQuery.data?.lines ?? []);
+  const photoRequirements = useQuery(getPhotosQueryOptions(claimId)).data?.requirements;
+  const nextTab: NextTab = photoRequirements?.every(({ done }) => done) ? 'Send' : 'Photos';
 
   return {
     claimId,
@@ -31,6 +35,7 @@ export function useCounterScreen() {
     addLine: () => setEditor({}),
     editLine: (line: CounterLine) => setEditor({ line }),
     closeEditor: () => setEditor(null),
-    showPhotos: () => showTab('Photos'),
+    nextTab,
+    showNextTab: () => showTab(nextTab),
   };
 }

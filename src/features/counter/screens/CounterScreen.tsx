@@ -30,7 +30,8 @@ export function CounterScreen() {
               <TotalFooter
                 counter={counter}
                 isOutdated={model.isTotalOutdated}
-                onNext={model.showPhotos}
+                nextTab={model.nextTab}
+                onNext={model.showNextTab}
               />
             </>
           )

@@ -2,7 +2,14 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildOpenedClaim } from '../../../../test/builders/claim';
 import { buildCounter, buildCounterLine } from '../../../../test/builders/counter';
-import { listRequestBodies, mockApi, stubError, stubResponse } from '../../../../test/mockApi';
+import { buildPhotoRequirement } from '../../../../test/builders/photos';
+import {
+  listRequestBodies,
+  mockApi,
+  stubError,
+  stubNoResponse,
+  stubResponse,
+} from '../../../../test/mockApi';
 import { pressButton, renderClaimTab, typeInto } from '../../../../test/renderApp';
 import type { Counter, CounterLine } from '../../../shared/api';
 
@@ -40,7 +47,7 @@ async function saveLine(method: 'POST' | 'PATCH', path: string) {
 }
 
 test('a toggle switches before the server responds', async () => {
-  mockApi.onPatch(LINE_PATH).reply(() => new Promise(() => {}));
+  stubNoResponse('PATCH', LINE_PATH);
   await renderCounter();
 
   await pressSwitch('Include Drip edge');
@@ -79,6 +86,23 @@ test('the counter is read-only without a connection', async () => {
   expect(screen.queryByRole('switch')).toBeNull();
   expect(screen.getByRole('button', { name: 'Add line' })).toBeDisabled();
 });
+
+test.each([
+  { done: false, expectedTab: 'Photos' },
+  { done: true, expectedTab: 'Send' },
+])(
+  'Next leads to $expectedTab when the only shot has done=$done',
+  async ({ done, expectedTab }) => {
+    stubResponse('GET', `/claims/${CLAIM.id}/photos`, {
+      requirements: [buildPhotoRequirement({ done })],
+    });
+    await renderCounter();
+
+    await pressButton(`Next: ${expectedTab.toLowerCase()}`);
+
+    expect(screen.getByRole('tab', { name: expectedTab })).toBeSelected();
+  },
+);
 
 test('a line that was created excluded gives the reason', async () => {
   await renderCounter({ included: false, exclusion_reason: 'counted_in_waste' });

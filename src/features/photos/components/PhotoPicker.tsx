@@ -31,6 +31,7 @@ export function PhotoPicker({ shotLabel, isRetake, onPick }: PhotoPickerProps) {
           label={cameraLabel}
           accessibilityLabel={`${cameraLabel}: ${shotLabel}`}
           icon={Camera}
+          className="!px-1"
           onPress={() => pickPhoto(picker => picker.takePhoto())}
         />
         <Button
@@ -38,6 +39,7 @@ export function PhotoPicker({ shotLabel, isRetake, onPick }: PhotoPickerProps) {
           accessibilityLabel={`${t('attach')}: ${shotLabel}`}
           icon={ImageIcon}
           variant="secondary"
+          className="!px-1"
           onPress={() => pickPhoto(picker => picker.pickPhotos({ allowsMultiple: false }))}
         />
       </ButtonRow>
