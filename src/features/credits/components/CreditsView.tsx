@@ -48,7 +48,7 @@ export function CreditsView({
 }
 
 function HistoryPlaceholder({ historyQuery }: Pick<CreditsModel, 'historyQuery'>) {
-  const { t } = useTranslation(['credits', 'common']);
+  const { t } = useTranslation('credits');
   if (historyQuery.data) {
     return (
       <Card>
@@ -58,13 +58,5 @@ function HistoryPlaceholder({ historyQuery }: Pick<CreditsModel, 'historyQuery'>
       </Card>
     );
   }
-  return historyQuery.isError ? (
-    <SectionError
-      query={historyQuery}
-      title={t('common:loadFailed')}
-      message={t('common:unexpectedError')}
-    />
-  ) : (
-    <SectionSkeleton />
-  );
+  return historyQuery.isError ? <SectionError query={historyQuery} /> : <SectionSkeleton />;
 }

@@ -20,13 +20,16 @@ export function PackCard({ pack, isPending, isDisabled, onBuy, children }: PackC
   const unitPrice = formatPrice(pack.price / pack.creditCount, pack.currencyCode);
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center justify-end gap-3">
-        <IconTile icon={Coins} />
-        <View className="min-w-20 flex-1">
-          <Text variant="bodyStrong">{name}</Text>
-          <Text variant="secondary" color="muted-foreground">
-            {t('packs.unitPrice', { price: unitPrice })}
-          </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">
+        {/* The button grows only once large text has wrapped it to a row of its own. */}
+        <View className="max-w-full grow-[100] flex-row items-center gap-3">
+          <IconTile icon={Coins} />
+          <View className="shrink">
+            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="secondary" color="muted-foreground">
+              {t('packs.unitPrice', { price: unitPrice })}
+            </Text>
+          </View>
         </View>
         <Button
           // The spinner replaces the price, so that the button keeps its width.
@@ -34,7 +37,7 @@ export function PackCard({ pack, isPending, isDisabled, onBuy, children }: PackC
           accessibilityLabel={t('packs.buy', { name, price: pack.displayPrice })}
           isPending={isPending}
           isDisabled={isDisabled}
-          className="min-w-[92px] !gap-0 !px-3"
+          className="min-w-[88px] grow !gap-0 !px-2"
           onPress={onBuy}
         />
       </View>

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { PackCard } from './PackCard';
 import { PurchaseNotice } from './PurchaseNotice';
 import { ConnectionNotice, SectionError, SectionSkeleton } from './SectionStates';
+import { isUnconfirmed } from '../domain/purchaseState';
 import type { CreditsModel } from '../hooks/useCreditsScreen';
 
 interface PackListProps extends Pick<CreditsModel, 'isOnline' | 'packsQuery' | 'purchase'> {
@@ -10,20 +9,11 @@ interface PackListProps extends Pick<CreditsModel, 'isOnline' | 'packsQuery' | '
 }
 
 export function PackList({ userId, isOnline, packsQuery, purchase }: PackListProps) {
-  const { t } = useTranslation('credits');
   if (!packsQuery.data) {
-    return packsQuery.isError ? (
-      <SectionError
-        query={packsQuery}
-        title={t('packs.unavailable.title')}
-        message={t('packs.unavailable.message')}
-      />
-    ) : (
-      <SectionSkeleton />
-    );
+    return packsQuery.isError ? <SectionError query={packsQuery} /> : <SectionSkeleton />;
   }
 
-  const isPending = purchase.isPurchasing || purchase.state?.status === 'pending';
+  const isPending = purchase.isPurchasing || isUnconfirmed(purchase.state);
   return (
     <>
       {!isOnline && <ConnectionNotice />}

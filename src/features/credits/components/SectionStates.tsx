@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isConnectionError } from '../../../shared/api';
+import { getErrorMessage, isConnectionError } from '../../../shared/api';
 import { Button, Card, Notice, Skeleton } from '../../../shared/ui';
 
 /** `Skeleton` without the screen margin, which the section already has. */
@@ -16,25 +17,26 @@ export function SectionSkeleton() {
   );
 }
 
-interface SectionErrorProps {
-  query: UseQueryResult;
-  /** Shown, like `message`, unless the cause is the connection. */
-  title: string;
-  message: string;
-}
-
-export function SectionError({ query, title, message }: SectionErrorProps) {
+export function SectionError({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation();
   return (
     <Card>
-      {isConnectionError(query.error) ? (
-        <ConnectionNotice />
-      ) : (
-        <Notice tone="warning" icon={TriangleAlert} title={title} message={message} />
-      )}
+      <ErrorNotice error={query.error} />
       <Button label={t('retry')} variant="secondary" onPress={query.refetch} />
     </Card>
   );
+}
+
+function ErrorNotice({ error }: { error: unknown }) {
+  const { t } = useTranslation(['credits', 'common']);
+  if (isConnectionError(error)) {
+    return <ConnectionNotice />;
+  }
+  // An error that is not the server's comes from the store.
+  const content = isAxiosError(error)
+    ? { title: t('common:loadFailed'), message: getErrorMessage(error) }
+    : { title: t('packs.unavailable.title'), message: t('packs.unavailable.message') };
+  return <Notice tone="warning" icon={TriangleAlert} {...content} />;
 }
 
 export function ConnectionNotice() {

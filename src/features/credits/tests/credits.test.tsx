@@ -170,6 +170,16 @@ test('a connection failure after payment keeps the purchase', async () => {
   expect(billing.unfinishedTransactions).toHaveLength(1);
 });
 
+test('a pack whose receipt has not reached the server cannot be bought again', async () => {
+  mockApi.onPost('/purchases').networkError();
+  await renderCredits();
+
+  await pressButton(BUY_LABEL);
+
+  await screen.findByText(/Your purchase is saved/);
+  expect(screen.getByLabelText(BUY_LABEL)).toBeDisabled();
+});
+
 test.each([
   ['canceled', 'Purchase canceled'],
   ['deferred', 'Sent for approval'],
@@ -202,6 +212,14 @@ test('Retry loads the packs after the store was unavailable', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByLabelText(BUY_LABEL)).toBeOnTheScreen();
+});
+
+test('a server error in place of the packs shows the message of the server', async () => {
+  stubError('GET', '/credits/packs', 500, { code: 'internal', message: 'Our server failed.' });
+
+  await renderCredits();
+
+  expect(await screen.findByText('Our server failed.')).toBeOnTheScreen();
 });
 
 test('buying needs a connection', async () => {
