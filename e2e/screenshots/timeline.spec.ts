@@ -3,7 +3,12 @@ import { t } from 'i18next';
 import { ADJUSTER_EMAIL, createLargeClaim, createLargeSentClaim } from './support/claims';
 import { test } from './support/fixtures';
 import { editResponses } from './support/responses';
-import type { Collection, Comparison } from '../../src/shared/api/generated/client';
+import type {
+  Claim,
+  Collection,
+  Comparison,
+  TimelineEvent,
+} from '../../src/shared/api/generated/client';
 import { expect } from '../support/fixtures';
 
 test('timeline without data', async ({ app, api, page }) => {
@@ -33,6 +38,38 @@ test('follow-up without a recipient', async ({ app, api, page }) => {
   await app.captureState('timeline-followup-portal', t('timeline:followup.portalMessage'));
 });
 
+test('follow-up draft without data', async ({ app, api }) => {
+  await createLargeSentClaim(api);
+  await api.post('dev/clock', { data: { days: 7 } });
+  await app.captureQueryStates('timeline-followup', '**/followup', async () => {
+    await app.loadClaim('Timeline');
+    await app.pressButton(t('timeline:followup.prepare'));
+  });
+});
+
+test('mail problems', async ({ app, api, page }) => {
+  await createLargeSentClaim(api);
+  await editResponses<TimelineEvent[]>(page, '**/timeline', events => {
+    const { at } = events[0];
+    const mail = {
+      at,
+      sender: ADJUSTER_EMAIL,
+      subject: 'Re: 43-K812',
+      document_ids: [],
+      has_unreadable_attachment: true,
+    };
+    events.unshift(
+      { id: 'event-1', type: 'followup_failure', at, recipient: ADJUSTER_EMAIL },
+      { id: 'event-2', type: 'automatic_reply', ...mail, text: 'I am out until Monday.' },
+      { id: 'event-3', type: 'bounce', ...mail, text: '552 Mailbox full' },
+    );
+  });
+  await app.loadClaim('Timeline');
+  await app.captureState('timeline-mail-problems', t('timeline:events.automatic_reply'));
+  await app.pressButton(t('timeline:events.automatic_reply'));
+  await app.captureState('timeline-mail-unreadable', t('timeline:mail.unreadable'));
+});
+
 test('follow-up', async ({ app, api }) => {
   await createLargeSentClaim(api);
   await api.post('dev/clock', { data: { days: 7 } });
@@ -46,7 +83,8 @@ test('follow-up', async ({ app, api }) => {
   await app.pressButton(t('timeline:followup.send'));
   await app.captureState('timeline-followup-sent', t('timeline:followup.queued'));
   await app.pressButton(t('timeline:comparison.markLines'));
-  await app.captureState('timeline-unmarked', t('timeline:outcomes.unmarked'));
+  await app.captureState('timeline-unmarked', t('timeline:comparison.unmarkedHint'));
+  await app.captureState('timeline-unmarked-actions', t('timeline:unmarkedLines.denied'));
   await app.pressButton(t('timeline:changeStatus'));
   await app.captureState('timeline-status', t('save'));
 });
@@ -74,7 +112,7 @@ test('revised estimate', async ({ app, api }) => {
   await app.captureState('send-granted', t('send:status.granted.title'));
   await app.pressButton(t('send:actions.showTimeline'));
   await app.pressButton(t('timeline:comparison.askAgain'));
-  await app.pressButton(t('counter:next'));
+  await app.pressButton(t('counter:next.Photos'));
   await app.pressTab(t('claims:tabs.Timeline'));
   await app.captureState('timeline-superseded', t('timeline:comparison.continue', { number: 2 }));
 });
@@ -96,13 +134,15 @@ test('denial', async ({ app, api }) => {
 });
 
 test('nothing to collect', async ({ app, api, page }) => {
-  await createLargeSentClaim(api);
+  const claimPath = await createLargeSentClaim(api);
+  await editResponses<Claim>(page, `**/${claimPath}`, claim => {
+    claim.job_completed_at = claim.sent_at;
+    claim.collectible_total = '0';
+  });
   await editResponses<Collection>(page, '**/collection', collection => {
     collection.items = [];
   });
   await app.loadClaim('Timeline');
-  await app.pressButton(t('timeline:completion.action'));
-  await app.pressButton(t('timeline:completion.confirm'));
   await app.captureState('timeline-nothing-withheld', t('timeline:collection.nothingWithheld'));
 });
 

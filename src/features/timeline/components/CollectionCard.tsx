@@ -2,26 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { markCollected, type Claim, type Collection } from '../../../shared/api';
+import { type Claim, type Collection } from '../../../shared/api';
 import { formatDate, formatMoney } from '../../../shared/format';
-import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useClaimMutation } from '../../../shared/query';
-import {
-  AmountPanel,
-  Button,
-  Card,
-  ConfirmSheet,
-  ListRow,
-  Notice,
-  SectionLabel,
-  Text,
-} from '../../../shared/ui';
+import { AmountPanel, Card, ListRow, Notice, SectionLabel, Text } from '../../../shared/ui';
 import { getCollectionItemName } from '../domain/collectionItemName';
 
 export function CollectionCard({ claim, collection }: { claim: Claim; collection: Collection }) {
   const { t } = useTranslation('timeline');
-  const confirmation = useDisclosure();
-  const marking = useClaimMutation(claim.id, () => markCollected(claim.id));
   const total = formatMoney(collection.total);
   if (collection.items.length === 0) {
     return <Notice tone="success" icon={Check} title={t('collection.nothingWithheld')} />;
@@ -50,17 +37,6 @@ export function CollectionCard({ claim, collection }: { claim: Claim; collection
           </View>
         ))}
       </View>
-      <Button label={t('collection.mark')} icon={Check} onPress={confirmation.open} />
-      {confirmation.isOpen && (
-        <ConfirmSheet
-          title={t('collection.confirmTitle', { total })}
-          message={t('collection.confirmMessage')}
-          confirmLabel={t('collection.confirm')}
-          isPending={marking.isPending}
-          onConfirm={marking.mutate}
-          onClose={confirmation.close}
-        />
-      )}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -45,7 +46,7 @@ export function ComparedLineList({ lines, onEdit }: ComparedLineListProps) {
               </Text>
               <Icon icon={ChevronDown} color="muted-foreground" size={18} />
             </View>
-            <Badge tone="success" label={t('outcomes.approved')} />
+            <Badge tone="success" label={t('comparison.approvedLines')} />
           </View>
         </Pressable>
       )}
@@ -57,6 +58,12 @@ export function ComparedLineList({ lines, onEdit }: ComparedLineListProps) {
           className={ROW_CLASS}
           onPress={() => onEdit?.(line)}
         >
+          <View className="flex-row items-center gap-2 pb-0.5">
+            <Text variant="bodyStrong" className="flex-1">
+              {line.description[getCurrentLanguage()]}
+            </Text>
+            {onEdit && <Icon icon={ChevronRight} color="muted-foreground" size={18} />}
+          </View>
           <LineOutcome line={line} />
         </Pressable>
       ))}
@@ -75,26 +82,23 @@ function LineOutcome({ line }: { line: ComparedLine }) {
     outcome === 'partially_approved' && quantities.granted !== quantities.sent;
   const sentAmount = formatMoney(line.total);
   return (
-    <>
-      <Text variant="bodyStrong">{line.description[getCurrentLanguage()]}</Text>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="secondary" color="muted-foreground" className="max-w-full">
-          {line.grant
-            ? t('comparison.amountOf', {
-                granted: formatMoney(line.grant.amount),
-                sent: sentAmount,
-              })
-            : sentAmount}
-        </Text>
-        <Badge
-          tone={OUTCOME_TONES[outcome]}
-          label={
-            isQuantityShort
-              ? t('comparison.partOf', { ...quantities, unit: line.unit })
-              : t(`outcomes.${outcome}`)
-          }
-        />
-      </View>
-    </>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="secondary" color="muted-foreground" className="max-w-full">
+        {line.grant
+          ? t('comparison.amountOf', {
+              granted: formatMoney(line.grant.amount),
+              sent: sentAmount,
+            })
+          : sentAmount}
+      </Text>
+      <Badge
+        tone={OUTCOME_TONES[outcome]}
+        label={
+          isQuantityShort
+            ? t('comparison.partOf', { ...quantities, unit: line.unit })
+            : t(`outcomes.${outcome}`)
+        }
+      />
+    </View>
   );
 }

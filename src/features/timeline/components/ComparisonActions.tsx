@@ -38,7 +38,7 @@ export function ComparisonActions({ comparison, model }: ComparisonActionsProps)
       )}
       {model.isEditable && !model.areLinesVisible && (
         <Button
-          label={t('markLines')}
+          label={t(model.canAddItems ? 'adjustLines' : 'markLines')}
           variant={model.canAddItems ? 'link' : 'secondary'}
           onPress={model.showLines}
         />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ComparedLineList } from './ComparedLineList';
 import { ComparisonActions } from './ComparisonActions';
 import { GrantSheet } from './GrantSheet';
+import { UnmarkedLineActions } from './UnmarkedLineActions';
 import type { Claim, Comparison } from '../../../shared/api';
 import { formatMoney } from '../../../shared/format';
 import { Button, Card, Notice, ProgressBar, SectionLabel, Text } from '../../../shared/ui';
@@ -19,7 +20,7 @@ export function ComparisonCard({ claim, comparison }: { claim: Claim; comparison
       ) : (
         <RequestedTotal comparison={comparison} />
       )}
-      {comparison.revision_number > 1 && (
+      {comparison.revision_number > 1 && Number(claim.approved_total) > 0 && (
         <Text variant="secondary" color="muted-foreground">
           {t('comparison.claimTotal', { total: formatMoney(claim.approved_total) })}
         </Text>
@@ -40,6 +41,9 @@ export function ComparisonCard({ claim, comparison }: { claim: Claim; comparison
           lines={comparison.lines}
           onEdit={model.isEditable ? model.setEditedLine : undefined}
         />
+      )}
+      {model.needsMarking && model.unmarkedLines.length > 1 && (
+        <UnmarkedLineActions claimId={claim.id} unmarkedLines={model.unmarkedLines} />
       )}
       <ComparisonActions comparison={comparison} model={model} />
       {model.editedLine && (

@@ -15,7 +15,7 @@ import type { TimelineEvent } from '../../../shared/api';
 import { formatDate } from '../../../shared/format';
 import type { Tone } from '../../../shared/theme/tones';
 import { Icon, IconTile, Text } from '../../../shared/ui';
-import { getEventTitle, listEventDetails } from '../domain/eventText';
+import { getEventTitle, listEventDetails, type EventDetail } from '../domain/eventText';
 
 const APPEARANCES: Record<TimelineEvent['type'], { icon: LucideIcon; tone: Tone }> = {
   sent: { icon: Send, tone: 'info' },
@@ -54,15 +54,8 @@ export function EventRow({ event, onPress }: EventRowProps) {
         </View>
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
-            {listEventDetails(event, t).map(({ text, maxLineCount }, index) => (
-              <Text
-                key={index}
-                variant="secondary"
-                color="muted-foreground"
-                numberOfLines={maxLineCount}
-              >
-                {text}
-              </Text>
+            {listEventDetails(event, t).map((detail, index) => (
+              <DetailLine key={index} {...detail} />
             ))}
           </View>
           {hasContent && <Icon icon={ChevronRight} color="muted-foreground" size={18} />}
@@ -76,5 +69,25 @@ export function EventRow({ event, onPress }: EventRowProps) {
     </Pressable>
   ) : (
     content
+  );
+}
+
+function DetailLine({ text, amount, maxLineCount }: EventDetail) {
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      <Text
+        variant="secondary"
+        color="muted-foreground"
+        numberOfLines={maxLineCount}
+        className="max-w-full"
+      >
+        {text}
+      </Text>
+      {amount ? (
+        <Text variant="secondary" className="grow text-right">
+          {amount}
+        </Text>
+      ) : null}
+    </View>
   );
 }

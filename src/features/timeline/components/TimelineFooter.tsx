@@ -1,10 +1,10 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
-import { completeJob, type Claim } from '../../../shared/api';
+import { JobCompleteButton } from './JobCompleteButton';
+import { MarkCollectedButton } from './MarkCollectedButton';
+import type { Claim } from '../../../shared/api';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useClaimMutation } from '../../../shared/query';
-import { Button, ButtonRow, ConfirmSheet, PickerSheet, ScreenFooter } from '../../../shared/ui';
+import { Button, ButtonRow, PickerSheet, ScreenFooter } from '../../../shared/ui';
 import { useStatusMutation } from '../hooks/useStatusMutation';
 
 const STATUSES = ['approved', 'partially_approved', 'denied', 'closed'] as const;
@@ -12,9 +12,7 @@ const STATUSES = ['approved', 'partially_approved', 'denied', 'closed'] as const
 export function TimelineFooter({ claim }: { claim: Claim }) {
   const { t } = useTranslation('timeline');
   const statusSheet = useDisclosure();
-  const completionSheet = useDisclosure();
   const statusChange = useStatusMutation(claim.id);
-  const completion = useClaimMutation(claim.id, () => completeJob(claim.id));
   if (claim.status === 'closed') {
     return (
       <ScreenFooter>
@@ -36,23 +34,7 @@ export function TimelineFooter({ claim }: { claim: Claim }) {
           className="!px-1"
           onPress={statusSheet.open}
         />
-        {!claim.job_completed_at && (
-          <Button
-            label={t('completion.action')}
-            icon={Flag}
-            variant="secondary"
-            className="!px-1"
-            onPress={completionSheet.open}
-          />
-        )}
-        {claim.collected_at && (
-          <Button
-            label={t('closeClaim')}
-            className="!px-1"
-            isPending={statusChange.isPending}
-            onPress={() => statusChange.mutate('closed')}
-          />
-        )}
+        <NextStepButton claim={claim} />
       </ButtonRow>
       {statusSheet.isOpen && (
         <PickerSheet
@@ -64,16 +46,28 @@ export function TimelineFooter({ claim }: { claim: Claim }) {
           onClose={statusSheet.close}
         />
       )}
-      {completionSheet.isOpen && (
-        <ConfirmSheet
-          title={t('completion.title')}
-          message={t('completion.message')}
-          confirmLabel={t('completion.confirm')}
-          isPending={completion.isPending}
-          onConfirm={() => completion.mutate(undefined, { onSuccess: completionSheet.close })}
-          onClose={completionSheet.close}
-        />
-      )}
     </ScreenFooter>
+  );
+}
+
+/** Offers, in turn, to complete the job, to collect what was withheld and to close the claim. */
+function NextStepButton({ claim }: { claim: Claim }) {
+  const { t } = useTranslation('timeline');
+  const statusChange = useStatusMutation(claim.id);
+  if (!claim.job_completed_at) {
+    return <JobCompleteButton claim={claim} />;
+  }
+  if (!claim.collected_at && Number(claim.collectible_total) > 0) {
+    return <MarkCollectedButton claim={claim} />;
+  }
+  const isAwaitingAnswer = claim.next_reminder_at !== null;
+  return (
+    <Button
+      label={t('closeClaim')}
+      variant={isAwaitingAnswer ? 'secondary' : 'primary'}
+      className="!px-1"
+      isPending={statusChange.isPending}
+      onPress={() => statusChange.mutate('closed')}
+    />
   );
 }

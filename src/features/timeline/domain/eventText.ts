@@ -6,8 +6,9 @@ import { formatMoney } from '../../../shared/format';
 
 const MAX_EXCERPT_LENGTH = 60;
 
-interface EventDetail {
+export interface EventDetail {
   text: string;
+  amount?: string;
   maxLineCount?: number;
 }
 
@@ -36,8 +37,12 @@ export function listEventDetails(event: TimelineEvent, t: TFunction<'timeline'>)
     case 'status_change':
       return [{ text: t(`status.${event.status}`, { ns: 'claims' }) }];
     case 'reminder':
-      return (event.collection?.items ?? []).map(item => ({
-        text: `${getCollectionItemName(item, t)} ${formatMoney(item.amount)}`,
+      if (!event.collection) {
+        return [{ text: t('events.noAnswer') }];
+      }
+      return event.collection.items.map(item => ({
+        text: getCollectionItemName(item, t),
+        amount: formatMoney(item.amount),
       }));
     case 'followup':
     case 'followup_failure':

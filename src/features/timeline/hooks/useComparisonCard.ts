@@ -22,16 +22,19 @@ export function useComparisonCard(claim: Claim, comparison: Comparison) {
   const { lines, proposed_status, revised_document_id } = comparison;
   const isEditable = !comparison.is_superseded && claim.status !== 'closed';
   const hasMarkedLine = lines.some(line => line.grant);
-  const hasUnmarkedLine = lines.some(line => !line.grant);
+  const unmarkedLines = lines.filter(line => !line.grant);
+  const hasUnmarkedLine = unmarkedLines.length > 0;
+  const areLinesVisible = hasMarkedLine || lineList.isOpen || claim.status === 'partially_approved';
   const isUnresolved = isEditable && claim.status !== 'approved';
 
   return {
-    areLinesVisible: hasMarkedLine || lineList.isOpen,
+    areLinesVisible,
     showLines: lineList.open,
     isEditable,
     editedLine,
     setEditedLine,
-    needsMarking: isUnresolved && hasMarkedLine && hasUnmarkedLine,
+    unmarkedLines,
+    needsMarking: isUnresolved && areLinesVisible && hasUnmarkedLine,
     proposedStatus: isUnresolved && proposed_status !== claim.status ? proposed_status : null,
     statusChange,
     canAskAgain: isUnresolved && !hasUnmarkedLine && proposed_status !== 'approved',

@@ -2,11 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildOpenedClaim } from '../../../../test/builders/claim';
 import { buildComparison } from '../../../../test/builders/comparison';
-import { listRequestBodies, mockApi, stubResponse } from '../../../../test/mockApi';
+import { listRequestBodies, stubNoResponse, stubResponse } from '../../../../test/mockApi';
 import { pressButton, renderClaimTab, typeInto } from '../../../../test/renderApp';
 import type { Collection, FollowupDraft, TimelineEvent } from '../../../shared/api';
 
 const CLAIM = buildOpenedClaim({ status: 'awaiting_response', sent_at: '2027-01-05T16:00:00Z' });
+const COMPLETED_CLAIM = { ...CLAIM, job_completed_at: '2027-01-09T16:00:00Z' };
 const PATH = `/claims/${CLAIM.id}`;
 
 const REPLY: TimelineEvent = {
@@ -52,7 +53,7 @@ test('a reply stays unread while only the stored timeline is shown', async () =>
   const services = await renderClaimTab(CLAIM, 'Timeline');
   await screen.findByText('Insurer replied');
   await screen.unmount();
-  mockApi.onGet(`${PATH}/timeline`).reply(() => new Promise(() => {}));
+  stubNoResponse('GET', `${PATH}/timeline`);
   const repliedClaim = { ...CLAIM, has_unread_reply: true, claim_number: '43-K812' };
 
   await renderClaimTab(repliedClaim, 'Timeline', services);
@@ -103,6 +104,28 @@ test('one tap approves a line in full', async () => {
   await waitFor(() => expect(listRequestBodies('PUT', path)).toEqual([{ quantity: '22.00' }]));
 });
 
+test.each([
+  ['Approved', '22.00'],
+  ['Not approved', '0'],
+])('one tap marks all unmarked lines as %s', async (label, expectedQuantity) => {
+  const [line] = buildComparison().lines;
+  const lines = ['line-1', 'line-2'].map(id => ({ ...line, id, grant: null }));
+  const paths = lines.map(({ id }) => `${PATH}/comparison/lines/${id}`);
+  stubResponse('GET', `${PATH}/comparison`, buildComparison({ lines }));
+  paths.forEach(path => stubResponse('PUT', path, undefined));
+  await renderClaimTab({ ...CLAIM, status: 'partially_approved' }, 'Timeline');
+
+  await pressButton(`All 2 unmarked lines: ${label}`);
+
+  const expectedBody = { quantity: expectedQuantity };
+  await waitFor(() =>
+    expect(paths.flatMap(path => listRequestBodies('PUT', path))).toEqual([
+      expectedBody,
+      expectedBody,
+    ]),
+  );
+});
+
 test('a quantity above the sent one is refused beside its field', async () => {
   await renderClaimTab(CLAIM, 'Timeline');
   await pressButton(/Valley metal/);
@@ -143,7 +166,26 @@ test('a completed job lists what there is to collect', async () => {
     items: [{ kind: 'recoverable_depreciation', description: null, amount: '3100.00' }],
   });
 
-  await renderClaimTab({ ...CLAIM, job_completed_at: '2027-01-09T16:00:00Z' }, 'Timeline');
+  await renderClaimTab(COMPLETED_CLAIM, 'Timeline');
 
   expect(await screen.findByText('Recoverable depreciation')).toBeOnTheScreen();
+});
+
+test('Mark collected asks to confirm the amount', async () => {
+  await renderClaimTab({ ...COMPLETED_CLAIM, collectible_total: '3100.00' }, 'Timeline');
+
+  await pressButton('Mark collected');
+
+  expect(screen.getByText('Did you collect $3,100.00?')).toBeOnTheScreen();
+});
+
+test('one tap closes a completed job with nothing to collect', async () => {
+  stubResponse('POST', `${PATH}/status`, undefined);
+  await renderClaimTab(COMPLETED_CLAIM, 'Timeline');
+
+  await pressButton('Close claim');
+
+  await waitFor(() =>
+    expect(listRequestBodies('POST', `${PATH}/status`)).toEqual([{ status: 'closed' }]),
+  );
 });
