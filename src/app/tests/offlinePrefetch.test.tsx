@@ -13,7 +13,7 @@ function listCounterRequests(claimId: string) {
   return listRequestBodies('GET', `/claims/${claimId}/counter`);
 }
 
-async function syncAndQuit() {
+async function prefetchCounterAndUnmount() {
   stubClaims([CLAIM]);
   stubResponse('GET', `/claims/${CLAIM.id}/counter`, buildCounter());
   const services = await renderApp();
@@ -27,7 +27,7 @@ async function syncAndQuit() {
 }
 
 test('a counter never viewed on this phone opens without a connection', async () => {
-  const services = await syncAndQuit();
+  const services = await prefetchCounterAndUnmount();
   mockApi.reset();
   mockApi.onAny().networkError();
   await renderApp(services);
@@ -38,7 +38,7 @@ test('a counter never viewed on this phone opens without a connection', async ()
 });
 
 test('a stored counter is fetched again when its total has changed', async () => {
-  const services = await syncAndQuit();
+  const services = await prefetchCounterAndUnmount();
   stubClaims([{ ...CLAIM, recoverable_total: '900.00' }]);
 
   await renderApp(services);
@@ -47,7 +47,7 @@ test('a stored counter is fetched again when its total has changed', async () =>
 });
 
 test('a stored counter with the same total is not fetched again', async () => {
-  const services = await syncAndQuit();
+  const services = await prefetchCounterAndUnmount();
   stubClaims([CLAIM, LAST_CLAIM]);
 
   await renderApp(services);

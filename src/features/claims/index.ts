@@ -1,8 +1,9 @@
 export { ClaimTabBar } from './components/ClaimTabBar';
-export { ClientFields, clientFieldSchemas } from './components/ClientFields';
+export { ClientFields } from './components/ClientFields';
 export { EditClaimSheet } from './components/EditClaimSheet';
 export { LockedTab } from './components/LockedTab';
 export { getInitialTab } from './domain/claimSteps';
+export { clientFieldSchemas } from './domain/clientFieldSchemas';
 export { getClaimQueryOptions } from './hooks/claimQueryOptions';
 export { useClaimsQuery } from './hooks/useClaimsQuery';
 export { useCurrentClaim } from './hooks/useCurrentClaim';

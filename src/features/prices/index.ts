@@ -1,3 +1,3 @@
+export { unitPriceSchema } from './domain/unitPriceSchema';
 export { useSavedPriceCount } from './hooks/usePricesQuery';
-export { unitPriceSchema } from './hooks/usePriceForm';
 export { PricesScreen } from './screens/PricesScreen';

@@ -7,18 +7,13 @@ import { StatusBadge } from './StatusBadge';
 import type { Claim } from '../../../shared/api';
 import { formatMoney, joinDetails, splitAddress } from '../../../shared/format';
 import { CARD_CLASS, Text } from '../../../shared/ui';
-
-const APPROVAL_STATUSES = ['approved', 'partially_approved', 'closed'];
+import { getClaimAmount } from '../domain/claimAmount';
 
 export function ClaimCard({ claim, onPress }: { claim: Claim; onPress(): void }) {
   const { t } = useTranslation('claims');
   const { street, locality } = splitAddress(claim.address);
   const cityAndState = locality.replace(/ [\d-]+$/, '');
-  const hasApprovedAmount =
-    APPROVAL_STATUSES.includes(claim.status) && Number(claim.approved_total) > 0;
-  const amount = hasApprovedAmount
-    ? claim.approved_total
-    : (claim.ungranted_total ?? claim.recoverable_total);
+  const { amount, isApproved } = getClaimAmount(claim);
   return (
     <Pressable
       role="button"
@@ -41,7 +36,7 @@ export function ClaimCard({ claim, onPress }: { claim: Claim; onPress(): void })
           <View>
             <Text variant="heading">{formatMoney(amount)}</Text>
             <Text variant="secondary" color="muted-foreground">
-              {t(hasApprovedAmount ? 'status.approved' : 'recoverable')}
+              {t(isApproved ? 'status.approved' : 'recoverable')}
             </Text>
           </View>
         )}

@@ -1,19 +1,8 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EMAIL_INPUT_PROPS,
-  FormTextField,
-  optionalEmailSchema,
-  optionalLineSchema,
-  optionalPhoneSchema,
-} from '../../../shared/forms';
-
-export const clientFieldSchemas = {
-  client_name: optionalLineSchema,
-  client_phone: optionalPhoneSchema,
-  client_email: optionalEmailSchema,
-};
+import { EMAIL_INPUT_PROPS, FormTextField } from '../../../shared/forms';
+import type { clientFieldSchemas } from '../domain/clientFieldSchemas';
 
 /** The homeowner's fields, for a `FormProvider` whose schema includes `clientFieldSchemas`. */
 export function ClientFields() {

@@ -9,9 +9,9 @@ export function CreditBadge({ creditCount, onPress }: { creditCount: number; onP
   return (
     <Pressable
       role="button"
-      hitSlop={4}
+      hitSlop={2}
       onPress={onPress}
-      className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-info-fill px-3.5 active:opacity-70"
+      className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-info-fill px-3.5 active:opacity-70"
     >
       <Icon icon={Coins} color="info" size={16} />
       <Text variant="secondaryStrong" color="info">

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { updateClaim, type Claim, type ClaimInput } from '../../../shared/api';
 import { optionalLineSchema, requiredLineSchema } from '../../../shared/forms';
 import { useClaimMutation } from '../../../shared/query';
-import { clientFieldSchemas } from '../components/ClientFields';
+import { clientFieldSchemas } from '../domain/clientFieldSchemas';
 
 const claimSchema = z.object({
   address: requiredLineSchema,

@@ -3,23 +3,28 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildClaim, stubClaims } from '../../../../test/builders/claim';
 import { mockApi } from '../../../../test/mockApi';
 import { pressButton, renderApp, typeInto } from '../../../../test/renderApp';
+import type { ClaimDetail } from '../../../shared/api';
 
 const DRAFT_CLAIM = buildClaim({ id: 'draft', address: '117 Cedar Bluff Ct, Moore, OK 73160' });
-const SENT_CLAIM = buildClaim({
-  id: 'sent',
-  status: 'sent',
-  client_name: 'Inés Quintana',
-  recoverable_total: '4644.50',
-});
+const SENT_CLAIM = buildClaim({ id: 'sent', status: 'sent', client_name: 'Inés Quintana' });
 
-test('a card shows the recoverable amount', async () => {
-  stubClaims([SENT_CLAIM]);
+test.each<[string, Partial<ClaimDetail>]>([
+  ['$4,644.50', { status: 'opened', recoverable_total: '4644.50' }],
+  ['$861.00', { status: 'sent', recoverable_total: '4644.50', ungranted_total: '861.00' }],
+  ['$3,783.50', { status: 'approved', recoverable_total: '4644.50', approved_total: '3783.50' }],
+  ['Add the estimate', { status: 'draft' }],
+  ['Answer the roof questions', { status: 'draft', baseline_document_id: 'document-1' }],
+  ['5 findings', { status: 'analyzed', finding_count: 5 }],
+  ['Follow up May 14, 2024', { status: 'sent', next_reminder_at: '2024-05-14T12:00:00' }],
+  ['Follow up today', { status: 'sent', has_due_followup: true }],
+  ['New reply', { status: 'awaiting_response', has_due_followup: true, has_unread_reply: true }],
+  ['$250.00 on completion', { status: 'approved', collectible_total: '250.00' }],
+])('a card shows "%s" for %j', async (expectedText, overrides) => {
+  stubClaims([buildClaim(overrides)]);
 
   await renderApp();
 
-  expect(await screen.findByRole('button', { name: /Pecan Hollow/ })).toHaveTextContent(
-    /\$4,644\.50/,
-  );
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a status filter hides the other claims', async () => {

@@ -34,7 +34,12 @@ export function DocumentCard({
   const { reconciliation, report } = document;
   return (
     <Card>
-      <Pressable role="button" hitSlop={8} onPress={onPress} className="gap-3 active:opacity-70">
+      <Pressable
+        role="button"
+        hitSlop={8}
+        onPress={onPress}
+        className="min-h-11 justify-center gap-3 active:opacity-70"
+      >
         <DocumentHeading document={document} isInUse={isInUse} />
         {reconciliation && <ReconciliationNotice reconciliation={reconciliation} />}
         {report && <ReportNotice report={report} />}

@@ -12,7 +12,8 @@ import type { Document } from '../../../shared/api';
 import { formatDate, joinDetails } from '../../../shared/format';
 import { useTheme } from '../../../shared/theme/useTheme';
 import { Badge, Icon, ProgressBar } from '../../../shared/ui';
-import { getDocumentTitle, isImageType } from '../domain/documentTitle';
+import { getDocumentTitle } from '../domain/documentTitle';
+import { isImageType } from '../domain/isImageType';
 
 export function DocumentHeading({ document, isInUse }: { document: Document; isInUse: boolean }) {
   const { t } = useTranslation('documents');

@@ -7,7 +7,7 @@ import { FailureNotice, type FailureActions } from './FailureNotice';
 import { FileHeading } from './FileHeading';
 import { getErrorMessage, isConnectionError, isRefusal } from '../../../shared/api';
 import { Button, ButtonRow, Card, ProgressBar } from '../../../shared/ui';
-import { isImageType } from '../domain/documentTitle';
+import { isImageType } from '../domain/isImageType';
 import type { DocumentUpload } from '../hooks/useDocumentUploads';
 
 interface UploadCardProps extends FailureActions {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useFilePicker } from '../../../shared/files';
 import type { FilePicker, LocalFile } from '../../../shared/services';
-import { isImageType } from '../domain/documentTitle';
+import { isImageType } from '../domain/isImageType';
 
 /** Uploads each picked PDF at once, and collects photos as the pages of one document. */
 export function useAddDocumentSheet(onUpload: (files: LocalFile[]) => void, onClose: () => void) {

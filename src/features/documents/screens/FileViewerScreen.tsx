@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../shared/services';
 import { BackHeader, Button, EmptyState, IconButton, QueryView, Screen } from '../../../shared/ui';
 import { PhotoViewer } from '../components/PhotoViewer';
-import { isImageType } from '../domain/documentTitle';
+import { isImageType } from '../domain/isImageType';
 import { useFileViewerScreen } from '../hooks/useFileViewerScreen';
 
 export function FileViewerScreen() {

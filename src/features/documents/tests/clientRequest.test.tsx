@@ -24,13 +24,21 @@ async function renderRequestSheet(claimOverrides: Partial<ClaimDetail>) {
   return services;
 }
 
-test('a text request opens the composer and never claims that it was sent', async () => {
+test('an SMS request opens the composer with the link', async () => {
   const { sharing } = await renderRequestSheet({ client_phone: PHONE });
 
   await pressButton('Write the text');
 
   await screen.findByText('Your link is ready');
   expect(sharing.composeSms).toHaveBeenCalledWith(PHONE, LINK.sms_text);
+});
+
+test('an SMS is never reported as sent', async () => {
+  await renderRequestSheet({ client_phone: PHONE });
+
+  await pressButton('Write the text');
+
+  await screen.findByText('Your link is ready');
   expect(screen.queryByText(/\bsent\b/i)).toBeNull();
 });
 

@@ -43,7 +43,7 @@ test('a picked PDF is uploaded at once', async () => {
   await expectOneDocument(['file-1']);
 });
 
-test('a duplicate is pointed out', async () => {
+test('a duplicate upload shows a toast', async () => {
   stubFileIds('file-1');
   await renderAddSheet();
   stubResponse('POST', DOCUMENTS_PATH, buildDocument());
@@ -92,7 +92,7 @@ test('a retry resumes at the page that lost its connection', async () => {
   await expectOneDocument(['file-1', 'file-2']);
 });
 
-test('a failed upload is still there after leaving the claim', async () => {
+test('a failed upload persists after leaving the claim', async () => {
   mockApi.onPost('/files').networkError();
   await renderAddSheet();
   await pressButton(/Choose a file/);

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,16 +10,8 @@ import {
   type PriceInput,
   type PriceList,
 } from '../../../shared/api';
-import { createRequiredNumberSchema } from '../../../shared/forms';
 import { queryKeys } from '../../../shared/query';
-
-/** The server's limit. */
-const MAX_UNIT_PRICE = 1_000_000;
-
-export const unitPriceSchema = createRequiredNumberSchema(MAX_UNIT_PRICE).refine(
-  price => Number(price) > 0,
-  { error: () => t('zeroPrice', { ns: 'prices' }) },
-);
+import { unitPriceSchema } from '../domain/unitPriceSchema';
 
 export function usePriceForm(price: Price, onSaved: () => void) {
   const queryClient = useQueryClient();

@@ -16,7 +16,7 @@ export function isAnswered(value: unknown): boolean {
 }
 
 /**
- * Returns the answers that a prefill must not replace. Selecting another roof or scope releases
+ * Returns the answers that a prefill must not replace. Selecting another roof or scope discards
  * the saved answers that were prefilled, because they measure the previous selection.
  */
 export function mergeOwnAnswers(
@@ -27,8 +27,8 @@ export function mergeOwnAnswers(
   const isSelectionChanged = SELECTION_FIELDS.some(
     field => field in edits && !hasSameAnswer(field, edits, saved.answers),
   );
-  const releasedFields = isSelectionChanged ? saved.prefilled_fields : [];
-  const savedAnswers = pickAnswers(saved.answers, field => !releasedFields.includes(field));
+  const staleFields = isSelectionChanged ? saved.prefilled_fields : [];
+  const savedAnswers = pickAnswers(saved.answers, field => !staleFields.includes(field));
   return { ...savedAnswers, ...queuedAnswers, ...edits };
 }
 

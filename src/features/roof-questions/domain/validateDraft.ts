@@ -39,19 +39,19 @@ function parseTypedFields(draft: RoofDraft) {
 function checkAnswers(answers: RoofAnswers): FieldMessages {
   const t = getFixedT(null, 'roofQuestions');
   const messages: FieldMessages = {};
-  const exceeds = (part: RoofField, total: RoofField) =>
+  const exceedsTotal = (part: RoofField, total: RoofField) =>
     isAnswered(answers[total]) && Number(answers[part]) > Number(answers[total]);
 
   for (const field of REQUIRED_FIELDS.filter(required => !isAnswered(answers[required]))) {
     messages[field] = t(`required.${field}`);
   }
-  for (const field of PARTIAL_AREA_FIELDS.filter(area => exceeds(area, 'squares'))) {
+  for (const field of PARTIAL_AREA_FIELDS.filter(area => exceedsTotal(area, 'squares'))) {
     messages[field] = t('errors.exceedsSquares');
   }
   if (Number(answers.squares) === 0) {
     messages.squares = t('required.squares');
   }
-  if (exceeds('cricket_count', 'chimney_count')) {
+  if (exceedsTotal('cricket_count', 'chimney_count')) {
     messages.cricket_count = t('errors.exceedsChimneys');
   }
   if (!Number.isInteger(answers.solar_panel_count ?? 0)) {

@@ -56,7 +56,7 @@ export function useRoofForm(claimId: string, saved: SavedRoofProfile, queuedAnsw
       // An answer can also resolve the error of another field.
       form.trigger(Object.keys(form.formState.errors) as RoofField[]);
     },
-    /** Passes valid changes to `saveChanges`, which must queue them, and then forgets the edits. */
+    /** Passes valid changes to `saveChanges`, which must queue them, and then clears the edits. */
     submitChanges: (saveChanges: (changes: RoofAnswers) => void) =>
       form.handleSubmit(
         validAnswers => {

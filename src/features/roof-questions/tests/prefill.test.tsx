@@ -63,7 +63,7 @@ test('a prefill does not restore a cleared answer', async () => {
   expect(screen.getByLabelText('Valleys')).toHaveDisplayValue('');
 });
 
-test('answers that are prefilled after a save are pointed out', async () => {
+test('answers that are prefilled after a save show a notice', async () => {
   stubPrefill(buildPrefill({ eave_lf: '142' }, 'report'));
 
   await renderQuestions({ answers: REQUIRED_ANSWERS });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { DataCreditsSheet } from './DataCreditsSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { LicensesSheet } from './LicensesSheet';
 import { ReminderIntervalSheet } from './ReminderIntervalSheet';
 import { Language } from '../../../shared/api';
 import { getCurrentLanguage, LANGUAGE_NAMES } from '../../../shared/i18n';
@@ -37,7 +37,7 @@ export function SettingsSheet({ model }: { model: SettingsModel }) {
           onClose={model.closeSheet}
         />
       )}
-      {model.openSheet === 'dataCredits' && <DataCreditsSheet onClose={model.closeSheet} />}
+      {model.openSheet === 'licenses' && <LicensesSheet onClose={model.closeSheet} />}
       {model.openSheet === 'signOut' && <SignOutSheet model={model} />}
       {model.openSheet === 'deleteAccount' && user && (
         <DeleteAccountSheet

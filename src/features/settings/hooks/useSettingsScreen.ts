@@ -1,17 +1,15 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { changeLanguage } from 'i18next';
 import { useState } from 'react';
 
-import { deleteAccount, deleteSession, type User, type UserUpdate } from '../../../shared/api';
+import { useSessionActions } from './useSessionActions';
+import type { User, UserUpdate } from '../../../shared/api';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useAllQueuedWrites } from '../../../shared/offline';
-import { useAccountQuery, useSession, useUpdateAccountMutation } from '../../../shared/session';
+import { useAccountQuery, useUpdateAccountMutation } from '../../../shared/session';
 import { useSavedPriceCount } from '../../prices';
 
-/** Sign-out continues without the server after this time. */
-const REVOCATION_TIMEOUT_MS = 5000;
-
-type SheetName = 'language' | 'reminders' | 'dataCredits' | 'signOut' | 'deleteAccount';
+type SheetName = 'language' | 'reminders' | 'licenses' | 'signOut' | 'deleteAccount';
 
 export type SettingsModel = ReturnType<typeof useSettingsScreen>;
 
@@ -40,28 +38,12 @@ export function useSettingsScreen() {
     isSaving: update.isPending,
     savePreferences: (changes: UserUpdate) =>
       update.mutate(changes, { onSuccess: applyPreferences }),
-    confirmDeletion() {
+    showDeletionSheet() {
       // The sheet states the balance, which another phone can have changed.
       accountQuery.refetch();
       setOpenSheet('deleteAccount');
     },
     showCompanyDetails: () => navigation.navigate('CompanyDetails'),
     showPrices: () => navigation.navigate('Prices'),
-  };
-}
-
-function useSessionActions() {
-  const { endSession } = useSession();
-  const signOut = useMutation({
-    mutationFn: () => Promise.allSettled([deleteSession({ timeout: REVOCATION_TIMEOUT_MS })]),
-    onSuccess: endSession,
-  });
-  const deletion = useMutation({ mutationFn: () => deleteAccount(), onSuccess: endSession });
-
-  return {
-    isSigningOut: signOut.isPending,
-    signOut: () => signOut.mutate(),
-    isDeleting: deletion.isPending,
-    deleteAccount: () => deletion.mutate(),
   };
 }

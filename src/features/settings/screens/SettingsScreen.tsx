@@ -23,14 +23,14 @@ import { useSettingsScreen } from '../hooks/useSettingsScreen';
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common']);
   const model = useSettingsScreen();
-  const confirmSignOut = () => model.setOpenSheet('signOut');
+  const showSignOutSheet = () => model.setOpenSheet('signOut');
   return (
     <Screen>
       <TitleHeader
         title={t('common:tabs.settings')}
         trailing={
           model.accountQuery.isLoadingError && (
-            <Button label={t('signOut.action')} variant="link" onPress={confirmSignOut} />
+            <Button label={t('signOut.action')} variant="link" onPress={showSignOutSheet} />
           )
         }
       />
@@ -49,8 +49,8 @@ export function SettingsScreen() {
               <ListRow
                 icon={Database}
                 tone="neutral"
-                title={t('dataCredits.title')}
-                onPress={() => model.setOpenSheet('dataCredits')}
+                title={t('licenses.title')}
+                onPress={() => model.setOpenSheet('licenses')}
               />
             </CardList>
             <CardList>
@@ -58,13 +58,13 @@ export function SettingsScreen() {
                 icon={LogOut}
                 tone="neutral"
                 title={t('signOut.action')}
-                onPress={confirmSignOut}
+                onPress={showSignOutSheet}
               />
               <ListRow
                 icon={Trash}
                 tone="destructive"
                 title={t('deleteAccount.action')}
-                onPress={model.confirmDeletion}
+                onPress={model.showDeletionSheet}
               />
             </CardList>
             <Text variant="secondary" color="muted-foreground" className="text-center">

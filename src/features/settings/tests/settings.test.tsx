@@ -9,14 +9,26 @@ import { pressButton } from '../../../../test/renderApp';
 import { WriteQueue } from '../../../shared/offline/WriteQueue';
 
 describe('preferences', () => {
-  test('choosing Spanish saves it and translates the app', async () => {
-    await renderSettings();
+  async function selectSpanish() {
     await pressButton(/^Language/);
     stubResponse('PATCH', '/account', buildUser({ language: 'es' }));
     stubResponse('GET', '/account', buildUser({ language: 'es' }));
-
     await fireEvent(screen.getByLabelText('Language'), 'valueChange', 'es');
     await pressButton('Save');
+  }
+
+  test('selecting Spanish translates the app', async () => {
+    await renderSettings();
+
+    await selectSpanish();
+
+    expect(await screen.findByText('Mis precios')).toBeOnTheScreen();
+  });
+
+  test('the selected language is saved to the account', async () => {
+    await renderSettings();
+
+    await selectSpanish();
 
     await screen.findByText('Mis precios');
     expect(listRequestBodies('PATCH', '/account')).toEqual([{ language: 'es' }]);
@@ -47,7 +59,7 @@ describe('preferences', () => {
   });
 });
 
-test('the data credits link to the terms of Google Maps', async () => {
+test('the licenses link to the terms of Google Maps', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await renderSettings();
   await pressButton('Data and licenses');

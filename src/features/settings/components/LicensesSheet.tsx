@@ -27,8 +27,8 @@ const SOURCES = [
   { key: 'inter', name: 'Inter', links: [] },
 ] as const;
 
-export function DataCreditsSheet({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation('settings', { keyPrefix: 'dataCredits' });
+export function LicensesSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation('settings', { keyPrefix: 'licenses' });
   return (
     <Sheet title={t('title')} onClose={onClose}>
       <CardList>

@@ -1,0 +1,3 @@
+export function isImageType(mimeType: string): boolean {
+  return mimeType.startsWith('image/');
+}
