@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { getClaimQueryOptions } from './claimQueryOptions';
 import { deleteClaim } from '../../../shared/api';
@@ -14,15 +14,20 @@ export function useClaimDetailScreen() {
   const claimQuery = useQuery(getClaimQueryOptions(claimId));
   const deletion = useMutation({
     mutationFn: () => deleteClaim(claimId),
-    async onSuccess() {
-      await queryClient.invalidateQueries({ queryKey: queryKeys.claims });
-      setOpenSheet(null);
-      navigation.goBack();
-    },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.claims }),
   });
+  const isDeleted = deletion.isSuccess;
+
+  // An effect runs after the render that unmounts the tabs, whose `DiscardGuard` would block it.
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
 
   return {
     claimQuery,
+    claim: isDeleted ? undefined : claimQuery.data,
     openSheet,
     setOpenSheet,
     closeSheet: () => setOpenSheet(null),

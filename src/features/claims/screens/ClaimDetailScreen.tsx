@@ -13,7 +13,7 @@ import { CurrentClaimContext } from '../hooks/useCurrentClaim';
 export function ClaimDetailScreen({ children }: PropsWithChildren) {
   const { t } = useTranslation(['claims', 'common']);
   const model = useClaimDetailScreen();
-  const claim = model.claimQuery.data;
+  const { claim } = model;
   if (!claim) {
     return (
       <Screen>

@@ -35,14 +35,27 @@ test('closing an edited form asks first', async () => {
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 });
 
-test('deleting a claim returns to the list without it', async () => {
+async function deleteClaim() {
   stubResponse('DELETE', CLAIM_PATH, undefined);
-  await renderClaimTab(CLAIM, 'Counter');
   await pressButton('Claim details');
   await pressButton('Delete claim');
   stubClaims([]);
-
   await pressButton('Yes, delete');
+}
+
+test('deleting a claim returns to the list without it', async () => {
+  await renderClaimTab(CLAIM, 'Counter');
+
+  await deleteClaim();
+
+  expect(await screen.findByText('No claims yet')).toBeOnTheScreen();
+});
+
+test('an unsaved roof answer does not keep a deleted claim on screen', async () => {
+  await renderClaimTab(CLAIM, 'Roof');
+  await typeInto('Valleys', '62');
+
+  await deleteClaim();
 
   expect(await screen.findByText('No claims yet')).toBeOnTheScreen();
 });
