@@ -3,7 +3,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import {
   ClaimDetailScreen,
   ClaimTabBar,
-  getInitialTab,
+  getNextTab,
   LockedTab,
   useCurrentClaim,
 } from '../../features/claims';
@@ -31,7 +31,7 @@ function ClaimTabs() {
   const isOpened = claim.opened_at !== null;
   return (
     <Tab.Navigator
-      initialRouteName={getInitialTab(claim)}
+      initialRouteName={getNextTab(claim)}
       backBehavior="none"
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}

@@ -2,7 +2,7 @@ export { ClaimTabBar } from './components/ClaimTabBar';
 export { ClientFields } from './components/ClientFields';
 export { EditClaimSheet } from './components/EditClaimSheet';
 export { LockedTab } from './components/LockedTab';
-export { getInitialTab } from './domain/claimSteps';
+export { getNextTab } from './domain/claimSteps';
 export { clientFieldSchemas } from './domain/clientFieldSchemas';
 export { getClaimQueryOptions } from './hooks/claimQueryOptions';
 export { useClaimsQuery } from './hooks/useClaimsQuery';

@@ -23,6 +23,7 @@ export * from './Sheet';
 export * from './Skeleton';
 export * from './Stepper';
 export * from './Text';
+export * from './TextColumn';
 export * from './TextField';
 export * from './toast';
 export * from './Toggle';

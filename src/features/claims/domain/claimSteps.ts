@@ -20,7 +20,7 @@ export function isStepComplete(claim: ClaimDetail, tab: ClaimTabName): boolean {
 }
 
 /** The tab that needs attention. */
-export function getInitialTab(claim: ClaimDetail): ClaimTabName {
+export function getNextTab(claim: ClaimDetail): Exclude<ClaimTabName, 'Photos' | 'Send'> {
   if (claim.has_unread_reply) {
     return 'Timeline';
   }

@@ -1,5 +1,5 @@
 import { buildClaim, buildOpenedClaim } from '../../../../test/builders/claim';
-import { getInitialTab } from '../domain/claimSteps';
+import { getNextTab } from '../domain/claimSteps';
 
 test.each([
   ['without an estimate', 'Documents', buildClaim()],
@@ -12,5 +12,5 @@ test.each([
   ['that is opened', 'Counter', buildOpenedClaim()],
   ['that is sent', 'Timeline', buildOpenedClaim({ status: 'sent' })],
 ])('a claim %s opens on %s', (_, expectedTab, claim) => {
-  expect(getInitialTab(claim)).toBe(expectedTab);
+  expect(getNextTab(claim)).toBe(expectedTab);
 });

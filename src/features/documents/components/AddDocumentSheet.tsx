@@ -54,7 +54,7 @@ export function AddDocumentSheet({ isPhotosOnly, onUpload, onClose }: AddDocumen
         </>
       ) : (
         <CardList>
-          {!isPhotosOnly && (
+          {!isPhotosOnly && !model.deniedPermission && (
             <ListRow
               icon={FileText}
               title={t('file')}

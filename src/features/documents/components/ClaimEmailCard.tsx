@@ -4,6 +4,9 @@ import { View } from 'react-native';
 
 import { Card, IconButton, Text } from '../../../shared/ui';
 
+/** Lets a long address wrap before its domain instead of inside it. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 export function ClaimEmailCard({ email, onCopy }: { email: string; onCopy(): void }) {
   const { t } = useTranslation('documents');
   return (
@@ -19,9 +22,7 @@ export function ClaimEmailCard({ email, onCopy }: { email: string; onCopy(): voi
         </View>
         <IconButton icon={Copy} label={t('claimEmail.copy')} onPress={onCopy} />
       </View>
-      <Text variant="secondaryStrong" selectable>
-        {email}
-      </Text>
+      <Text variant="secondaryStrong">{email.replace('@', `${ZERO_WIDTH_SPACE}@`)}</Text>
     </Card>
   );
 }

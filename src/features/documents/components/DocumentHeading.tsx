@@ -30,13 +30,8 @@ export function DocumentHeading({ document, isInUse }: { document: Document; isI
         document.page_count > 0 && t('pageCount', { count: document.page_count }),
         formatDate(document.received_at),
       )}
-      trailing={
-        isInUse ? (
-          <Badge label={t('inUse')} tone="info" />
-        ) : (
-          <Icon icon={Ellipsis} color="muted-foreground" />
-        )
-      }
+      badge={isInUse && <Badge label={t('inUse')} tone="info" />}
+      trailing={<Icon icon={Ellipsis} color="muted-foreground" />}
     />
   );
 }

@@ -32,7 +32,7 @@ export function EstimateLineRow({ line, isDisabled, onPress }: EstimateLineRowPr
           {line.description}
         </Text>
         <View className="flex-row flex-wrap justify-between gap-x-3 self-stretch">
-          <Text variant="secondary" color="muted-foreground">
+          <Text variant="secondary" color="muted-foreground" className="max-w-full">
             {line.unit_price === null ? quantity : `${quantity} × ${formatMoney(line.unit_price)}`}
           </Text>
           {line.total !== null && (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import type { Document } from '../../../shared/api';
 import { FormTextField, NUMBER_INPUT_PROPS } from '../../../shared/forms';
-import { Button, ConfirmSheet, ListRow, Sheet, Text, Toggle } from '../../../shared/ui';
+import { Button, ConfirmSheet, ListRow, Sheet, Text, TextColumn, Toggle } from '../../../shared/ui';
 import { useEstimateLineForm, type LineTarget } from '../hooks/useEstimateLineForm';
 
 interface EstimateLineSheetProps {
@@ -106,9 +106,9 @@ function LineFields({ control }: Pick<ReturnType<typeof useEstimateLineForm>, 'c
 
 function FieldRow({ children }: PropsWithChildren) {
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {Children.map(children, field => (
-        <View className="flex-1">{field}</View>
+        <TextColumn>{field}</TextColumn>
       ))}
     </View>
   );

@@ -36,7 +36,7 @@ export function EstimateSummaryCard({ review }: { review: EstimateReview }) {
       <Card>
         {rows.map(([label, value]) => (
           <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="secondary" color="muted-foreground">
+            <Text variant="secondary" color="muted-foreground" className="max-w-full">
               {label}
             </Text>
             <Text variant="secondaryStrong" className="shrink grow text-right">

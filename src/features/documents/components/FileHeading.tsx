@@ -10,24 +10,27 @@ interface FileHeadingProps {
   tone: Tone;
   title: string;
   subtitle: string;
+  /** Follows the title, or wraps below it. */
+  badge?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function FileHeading({ icon, tone, title, subtitle, trailing }: FileHeadingProps) {
+export function FileHeading({ icon, tone, title, subtitle, badge, trailing }: FileHeadingProps) {
   return (
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="bodyStrong" numberOfLines={2} className="shrink grow basis-32">
+          <Text variant="bodyStrong" numberOfLines={2} className="max-w-full">
             {title}
           </Text>
-          {trailing}
+          {badge}
         </View>
         <Text variant="secondary" color="muted-foreground">
           {subtitle}
         </Text>
       </View>
+      {trailing}
     </View>
   );
 }

@@ -34,7 +34,7 @@ export function UploadCard({ upload, onRetry, ...failureActions }: UploadCardPro
   if (isRefusal(error)) {
     return (
       <Card>
-        <FileHeading icon={FileX} tone="destructive" title={title} subtitle={t('source.upload')} />
+        <FileHeading icon={FileX} tone="destructive" title={title} subtitle={t('upload.refused')} />
         <FailureNotice cause={getErrorMessage(error)} {...failureActions} />
       </Card>
     );

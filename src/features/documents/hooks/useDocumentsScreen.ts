@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { useClaimMutation } from '../../../shared/query';
 import { useServices } from '../../../shared/services';
 import { showToast } from '../../../shared/ui';
-import { useCurrentClaim, useShowClaimTab } from '../../claims';
+import { getNextTab, useCurrentClaim, useShowClaimTab } from '../../claims';
 
 type OpenSheet =
   | { name: 'add' | 'photos' }
@@ -23,7 +23,7 @@ export function useDocumentsScreen() {
   const { t } = useTranslation('documents');
   const claim = useCurrentClaim();
   const navigation = useAppNavigation();
-  const showClaimTab = useShowClaimTab();
+  const showTab = useShowClaimTab();
   const showOriginal = useShowOriginal();
   const { sharing } = useServices();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
@@ -60,6 +60,7 @@ export function useDocumentsScreen() {
       sharing.copyText(claim.inbound_email);
       showToast('success', t('claimEmail.copied'));
     },
-    showRoofQuestions: () => showClaimTab('RoofQuestions'),
+    nextTab: claim.baseline_document_id ? getNextTab(claim) : 'Documents',
+    showTab,
   };
 }

@@ -15,7 +15,7 @@ export function useFileViewerScreen() {
 
   return {
     title,
-    fileQuery: useFileQuery(fileIds[fileIndex]),
+    fileQuery: useFileQuery(fileIds[fileIndex], title),
     fileCount: fileIds.length,
     fileIndex,
     setFileIndex,

@@ -2,9 +2,10 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardList, ListRow, QueryView, ScreenBody, ScreenFooter } from '../../../shared/ui';
+import { CardList, ListRow, QueryView, ScreenBody } from '../../../shared/ui';
 import { ClaimEmailCard } from '../components/ClaimEmailCard';
 import { DocumentCard } from '../components/DocumentCard';
+import { DocumentsFooter } from '../components/DocumentsFooter';
 import { DocumentSheets } from '../components/DocumentSheets';
 import { Introduction } from '../components/Introduction';
 import { UploadCard } from '../components/UploadCard';
@@ -13,7 +14,6 @@ import { useDocumentsScreen } from '../hooks/useDocumentsScreen';
 export function DocumentsScreen() {
   const { t } = useTranslation('documents');
   const model = useDocumentsScreen();
-  const showAddSheet = () => model.setOpenSheet({ name: 'add' });
   const showPhotoSheet = () => model.setOpenSheet({ name: 'photos' });
   return (
     <QueryView query={model.documentsQuery}>
@@ -49,7 +49,7 @@ export function DocumentsScreen() {
                 icon={Upload}
                 title={t('upload.action')}
                 subtitle={t('upload.hint')}
-                onPress={showAddSheet}
+                onPress={() => model.setOpenSheet({ name: 'add' })}
               />
               <ListRow
                 icon={MessageSquare}
@@ -60,13 +60,7 @@ export function DocumentsScreen() {
             </CardList>
             <ClaimEmailCard email={model.claim.inbound_email} onCopy={model.copyClaimEmail} />
           </ScreenBody>
-          <ScreenFooter>
-            {model.claim.baseline_document_id ? (
-              <Button label={t('next')} onPress={model.showRoofQuestions} />
-            ) : (
-              <Button label={t('upload.action')} icon={Upload} onPress={showAddSheet} />
-            )}
-          </ScreenFooter>
+          <DocumentsFooter model={model} />
           <DocumentSheets model={model} />
         </>
       )}

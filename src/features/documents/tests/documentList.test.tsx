@@ -64,6 +64,14 @@ test('the claim is refreshed when its estimate has been read', async () => {
   expect(await screen.findByText('Next: roof questions')).toBeOnTheScreen();
 });
 
+test('the next step skips the roof questions once they are answered', async () => {
+  await renderDocuments([buildDocument()], { ...CLAIM, has_roof_profile: true });
+
+  await pressButton('Next: findings');
+
+  expect(await screen.findByRole('tab', { name: 'Findings' })).toBeSelected();
+});
+
 test('a later estimate can be put in use', async () => {
   stubResponse('POST', `${DOCUMENTS_PATH}/document-2/select`, undefined);
   await renderDocuments([buildDocument(), REVISED_ESTIMATE]);
@@ -102,7 +110,7 @@ test('the claim email is copied', async () => {
   expect(sharing.copyText).toHaveBeenCalledWith(CLAIM.inbound_email);
 });
 
-test('the original can be shared from the viewer', async () => {
+test('the original is shared under the document’s name', async () => {
   stubResponse('GET', '/files/file-1', { type: 'application/pdf' });
   const { sharing } = await renderDocuments([buildDocument()]);
   await pressButton(/Estimate.pdf/);
@@ -110,7 +118,5 @@ test('the original can be shared from the viewer', async () => {
 
   await pressButton('Share');
 
-  expect(sharing.shareFile).toHaveBeenCalledWith(
-    expect.objectContaining({ uri: expect.stringContaining('file-1') }),
-  );
+  expect(sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Estimate.pdf' }));
 });
