@@ -22,12 +22,12 @@ export function ClaimCard({ claim, onPress }: { claim: Claim; onPress(): void })
     >
       <View>
         <View className="flex-row items-start gap-2">
-          <Text variant="title" className="flex-1" numberOfLines={3}>
+          <Text variant="title" className="flex-1">
             {street}
           </Text>
           <StatusBadge status={claim.status} />
         </View>
-        <Text variant="secondary" color="muted-foreground" numberOfLines={1}>
+        <Text variant="secondary" color="muted-foreground" numberOfLines={2}>
           {joinDetails(cityAndState, claim.carrier_name)}
         </Text>
       </View>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ClientFields } from './ClientFields';
 import type { Claim } from '../../../shared/api';
 import { FormTextField } from '../../../shared/forms';
-import { Button, Sheet } from '../../../shared/ui';
+import { Button, Sheet, Text } from '../../../shared/ui';
 import { useEditClaimForm } from '../hooks/useEditClaimForm';
 
 interface EditClaimSheetProps extends PropsWithChildren {
@@ -26,7 +26,11 @@ export function EditClaimSheet({ claim, onDelete, onClose, children }: EditClaim
       hasUnsavedInput={hasUnsavedInput}
       onClose={onClose}
     >
-      {!isOpened && (
+      {isOpened ? (
+        <Text color="muted-foreground" selectable>
+          {claim.address}
+        </Text>
+      ) : (
         <FormTextField control={form.control} name="address" label={t('fields.address')} />
       )}
       <FormTextField

@@ -11,6 +11,8 @@ import {
   type ClaimFilter,
 } from '../domain/claimFilters';
 
+export type ClaimsModel = ReturnType<typeof useClaimsScreen>;
+
 export function useClaimsScreen() {
   const navigation = useAppNavigation();
   const accountQuery = useAccountQuery();
@@ -27,6 +29,7 @@ export function useClaimsScreen() {
     claimsQuery,
     refreshProps,
     creditBalance: accountQuery.data?.credit_balance,
+    isSearching: searchText !== null,
     visibleClaims: claims.filter(claim =>
       searchText === null ? matchesFilter(claim, filter) : matchesSearch(claim, searchText),
     ),

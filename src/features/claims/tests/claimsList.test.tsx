@@ -48,6 +48,16 @@ test('search ignores case and accents', async () => {
   expect(screen.queryByText('117 Cedar Bluff Ct')).toBeNull();
 });
 
+test('a search hides the totals', async () => {
+  stubClaims([DRAFT_CLAIM]);
+  await renderApp();
+  await screen.findByText('Still to recover');
+
+  await pressButton('Search claims');
+
+  expect(screen.queryByText('Still to recover')).toBeNull();
+});
+
 test('Retry loads the list after a connection failure', async () => {
   mockApi.onGet('/claims').networkError();
   await renderApp();
