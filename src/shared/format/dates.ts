@@ -9,11 +9,13 @@ export function formatDate(timestamp: Timestamp): string {
   return date.toLocaleDateString(getLocale(), { month: 'short', day: 'numeric', year });
 }
 
-/** "9:12 AM" for today, and the date for any other day. */
+/** "9:12 AM" for today, and the date for any other day. A time never wraps. */
 export function formatTimeOrDate(timestamp: Timestamp): string {
   const date = new Date(timestamp);
   return date.toDateString() === new Date().toDateString()
-    ? date.toLocaleTimeString(getLocale(), { hour: 'numeric', minute: '2-digit' })
+    ? date
+        .toLocaleTimeString(getLocale(), { hour: 'numeric', minute: '2-digit' })
+        .replaceAll(' ', '\u00a0')
     : formatDate(timestamp);
 }
 

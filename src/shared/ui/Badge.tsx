@@ -16,7 +16,10 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps) {
   const { color, fillClass } = TONES[tone];
   return (
     <View
-      className={clsx('max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1', fillClass)}
+      className={clsx(
+        'max-w-full flex-row items-center gap-1 rounded-panel px-2.5 py-1',
+        fillClass,
+      )}
     >
       {icon && <Icon icon={icon} color={color} size={14} />}
       <Text variant="chip" color={color} className="shrink">

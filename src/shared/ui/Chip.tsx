@@ -20,7 +20,7 @@ export function Chip({ label, role = 'radio', isSelected, onPress }: ChipProps) 
       hitSlop={2}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-11 max-w-full justify-center rounded-full border px-4 active:opacity-70',
+        'min-h-11 max-w-full justify-center rounded-3xl border px-4 py-1.5 active:opacity-70',
         isSelected ? 'border-foreground bg-foreground' : 'border-border bg-card',
       )}
     >

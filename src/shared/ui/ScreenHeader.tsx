@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,8 +43,8 @@ export function BackHeader({ title, subtitle, badge, trailing }: BackHeaderProps
         variant="plain"
         onPress={navigation.goBack}
       />
-      <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="title" numberOfLines={1}>
+      <View className={clsx('flex-1 gap-0.5', !trailing && 'pr-4')}>
+        <Text role="heading" variant="title" numberOfLines={trailing ? 1 : 2}>
           {title}
         </Text>
         <View className="flex-row items-center gap-1.5">

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconButton } from './IconButton';
-import { ScreenFooter } from './Screen';
+import { FORM_SCROLL_PROPS, ScreenFooter } from './Screen';
 import { Text } from './Text';
 import { ToastHost } from './toast';
 import { ThemeRoot } from '../theme/ThemeRoot';
@@ -73,10 +73,7 @@ export function Sheet({
               </Text>
               <IconButton icon={X} label={t('close')} variant="plain" onPress={requestClose} />
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-5 pb-5 pt-1"
-            >
+            <ScrollView {...FORM_SCROLL_PROPS} contentContainerClassName="gap-3 px-5 pb-5 pt-1">
               {children}
             </ScrollView>
             {actions ? (

@@ -44,7 +44,7 @@ export function Stepper({
         color={value === null ? 'muted-foreground' : 'foreground'}
         className="min-w-14 text-center"
       >
-        {value === null ? '–' : `${value}${suffix}`}
+        {value === null ? '?' : `${value}${suffix}`}
       </Text>
       <IconButton
         icon={Plus}

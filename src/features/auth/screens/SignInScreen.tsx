@@ -26,6 +26,7 @@ export function SignInScreen() {
           control={model.control}
           name="email"
           label={t('emailLabel')}
+          placeholder={t('emailPlaceholder')}
           icon={Mail}
           {...EMAIL_INPUT_PROPS}
           autoComplete="email"

@@ -18,6 +18,7 @@ export function VerifyCodeScreen() {
         </Text>
         <TextField
           label={t('codeLabel')}
+          placeholder="––––––"
           value={model.code}
           error={model.error}
           onChangeText={model.changeCode}

@@ -30,7 +30,11 @@ export function FindingsSummary({ findings, model }: { findings: Findings; model
             title={t(model.isOpened ? 'noLines.title' : 'noFindings.title')}
             message={t(model.isOpened ? 'noLines.message' : 'noFindings.message')}
           >
-            <Button label={t('reviewAnswers')} onPress={() => model.showTab('RoofQuestions')} />
+            <Button
+              label={t('reviewAnswers')}
+              variant={model.isOpened || findings.blocker ? 'secondary' : 'primary'}
+              onPress={() => model.showTab('RoofQuestions')}
+            />
           </EmptyState>
         </View>
       ) : (

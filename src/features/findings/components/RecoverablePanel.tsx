@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Findings } from '../../../shared/api';
 import { formatMoney, formatQuantity } from '../../../shared/format';
-import { AmountPanel, Text } from '../../../shared/ui';
+import { AmountPanel, Text, TextColumn } from '../../../shared/ui';
 
 export function RecoverablePanel({ findings }: { findings: Findings }) {
   const { t } = useTranslation('findings');
@@ -34,10 +34,12 @@ function CarrierComparison({ carrierTotal, increaseRatio }: CarrierComparisonPro
         <View className="grow bg-primary-track" />
         <View className="min-w-1.5 bg-primary-foreground" style={{ flexGrow: increaseRatio }} />
       </View>
-      <View className="flex-row items-center justify-between gap-3">
-        <Text variant="secondary" color="primary-foreground" className="shrink">
-          {t('carrierAllowed', { amount: formatMoney(carrierTotal) })}
-        </Text>
+      <View className="flex-row flex-wrap items-center gap-x-4">
+        <TextColumn>
+          <Text variant="secondary" color="primary-foreground">
+            {t('carrierAllowed', { amount: formatMoney(carrierTotal) })}
+          </Text>
+        </TextColumn>
         {percent > 0 && (
           <Text variant="bodyStrong" color="primary-foreground">
             {`+${formatQuantity(percent)}%`}

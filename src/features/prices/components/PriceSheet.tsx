@@ -25,9 +25,8 @@ export function PriceSheet({ price, onClose }: { price: Price; onClose(): void }
         {...NUMBER_INPUT_PROPS}
         control={form.control}
         name="unit_price"
-        label={t('yourPrice')}
+        label={t('yourPrice', { perUnit: t(`perUnit.${price.unit}`) })}
         icon={DollarSign}
-        unit={t(`perUnit.${price.unit}`)}
         autoFocus
       />
       <Text variant="secondary" color="muted-foreground">

@@ -39,7 +39,7 @@ test('a saved price replaces the default in the list', async () => {
   await renderPrices();
   await pressButton(/Drip edge/);
 
-  await typeInto('Your price', '4,1');
+  await typeInto('Your price per linear foot', '4,1');
   await pressButton('Save');
 
   expect(await screen.findByText('$4.10')).toBeOnTheScreen();
@@ -60,12 +60,12 @@ test('a failed save keeps the typed price', async () => {
   mockApi.onPut(PRICE_PATH).networkError();
   await renderPrices();
   await pressButton(/Drip edge/);
-  await typeInto('Your price', '4.10');
+  await typeInto('Your price per linear foot', '4.10');
 
   await pressButton('Save');
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Your price')).toHaveDisplayValue('4.10');
+  expect(screen.getByLabelText('Your price per linear foot')).toHaveDisplayValue('4.10');
 });
 
 test('search matches either language without accents', async () => {

@@ -16,7 +16,7 @@ export function TypedQuestion({ field }: { field: TypedField }) {
   const { fontScale } = useWindowDimensions();
   const form = useRoofFormContext();
   const input = (
-    <View className="max-w-full" style={{ width: INPUT_WIDTH * fontScale }}>
+    <View className="shrink" style={{ flexBasis: INPUT_WIDTH * fontScale }}>
       <Input
         {...NUMBER_INPUT_PROPS}
         label={t(`fields.${field}.label`)}

@@ -6,7 +6,7 @@ import { ScrollToViewContext, type ViewRef } from './QuestionScrollView';
 import type { RoofField } from '../../../shared/api';
 import { formatQuantity } from '../../../shared/format';
 import { useRequiredContext } from '../../../shared/hooks/useRequiredContext';
-import { Badge, Button, FieldError, Text } from '../../../shared/ui';
+import { Badge, Button, FieldError, Text, TextColumn } from '../../../shared/ui';
 import { hasSameAnswer } from '../domain/answers';
 import { useRoofFormContext } from '../hooks/useRoofForm';
 
@@ -25,7 +25,7 @@ export function Question({ field, control, children }: QuestionProps) {
   return (
     <View ref={rowRef} collapsable={false} className="gap-2 py-3">
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="shrink grow basis-[104px] gap-0.5">
+        <TextColumn>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <Text variant="bodyStrong" className="max-w-full">
               {t(`fields.${field}.label`)}
@@ -35,7 +35,7 @@ export function Question({ field, control, children }: QuestionProps) {
           <Text variant="secondary" color="muted-foreground">
             {t(`fields.${field}.hint`)}
           </Text>
-        </View>
+        </TextColumn>
         {control}
       </View>
       {children}

@@ -83,5 +83,5 @@ function StructureQuestion() {
 }
 
 function formatOption(name: string, squares: string | null): string {
-  return joinDetails(name, squares && `${formatQuantity(squares)} SQ`);
+  return joinDetails(name, squares && `${formatQuantity(squares)}\u00a0SQ`);
 }

@@ -34,7 +34,9 @@ export function LogoCard({ user, editor }: { user: User; editor: LogoEditor }) {
       </View>
       <ButtonRow>
         <Button label={t('photos')} icon={ImageIcon} onPress={editor.pickPhoto} {...buttonProps} />
-        <Button label={t('files')} icon={FolderOpen} onPress={editor.pickFile} {...buttonProps} />
+        {!editor.deniedPermission && (
+          <Button label={t('files')} icon={FolderOpen} onPress={editor.pickFile} {...buttonProps} />
+        )}
       </ButtonRow>
       {editor.deniedPermission && (
         <PermissionNotice permission={editor.deniedPermission} onPickFiles={editor.pickFile} />
