@@ -26,3 +26,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* The browser's select stands in for the platform's picker, which has this size or more. */
+select {
+  min-height: 48px;
+  font-size: 16px;
+}

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { t } from 'i18next';
 
-import { listInaccessibleControls } from './accessibility';
+import { listUndersizedControls, listUnlabeledControls } from './accessibility';
 import { LONG_STREET } from './claims';
 import { captureVariants } from './variants';
 import type { ClaimTabName } from '../../../src/shared/navigation';
@@ -24,6 +24,11 @@ export class AppDriver {
     await this.loadApp();
     await this.pressButton(LONG_STREET);
     await this.pressTab(t(`claims:tabs.${tab}`));
+  }
+
+  async loadSettings() {
+    await this.loadApp();
+    await this.pressTab(t('tabs.settings'));
   }
 
   /** Denies the camera and photo permissions until the app is loaded again. */
@@ -88,9 +93,8 @@ export class AppDriver {
     const element = locator.filter({ visible: true }).first();
     await element.waitFor();
     await this.page.waitForTimeout(TRANSITION_MS);
-    expect
-      .soft(await listInaccessibleControls(this.page), `inaccessible controls in ${stateName}`)
-      .toEqual([]);
+    expect.soft(await listUnlabeledControls(this.page), `unlabeled in ${stateName}`).toEqual([]);
+    expect.soft(await listUndersizedControls(this.page), `undersized in ${stateName}`).toEqual([]);
     await captureVariants(element, this.language, stateName);
   }
 }

@@ -4,6 +4,8 @@ const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** The largest font size or line height of `Text`, in pixels. */
 const MAX_TEXT_METRIC = 46;
+/** The widths that `TextColumn` and `TypedQuestion` multiply by `fontScale`, in pixels. */
+const SCALED_WIDTHS = [104, 124];
 
 /** The last variant is the default one, in which the scenario continues. */
 const VARIANTS = [
@@ -38,11 +40,18 @@ function buildFontScaleCss(fontScale: number): string {
       [class~="text-[${pixels}px]"] { font-size: calc(${pixels}px * var(--font-scale)) }
       [class~="leading-[${pixels}px]"] { line-height: calc(${pixels}px * var(--font-scale)) }`,
   );
+  const widthRules = SCALED_WIDTHS.map(
+    pixels =>
+      `[style*="flex-basis: ${pixels}px"] { flex-basis: ${pixels * fontScale}px !important }`,
+  );
   return `
     :root { --font-scale: ${fontScale} }
+    /* The client's upload page has no React root, and sizes its text in rem. */
+    :root:not(:has(#root)) { font-size: ${fontScale}rem }
     [class~="text-[30px]"] { --font-scale: min(${fontScale}, 1.5) }
     [class~="text-[38px]"] { --font-scale: min(${fontScale}, 1.2) }
-    ${metricRules.join('')}`;
+    ${metricRules.join('')}
+    ${widthRules.join('')}`;
 }
 
 /** Runs in the page. Resolves after two frames, so that layout callbacks have rendered. */
