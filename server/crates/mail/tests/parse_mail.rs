@@ -29,3 +29,27 @@ fn auto_submitted_no_is_a_reply() {
 fn empty_message_has_no_text() {
     assert_eq!(parse_mail("").unwrap().text, "");
 }
+
+#[test]
+fn tab_between_two_figures_is_kept() {
+    assert_eq!(parse_mail("Subject: Drip edge\n\n100\t3.00").unwrap().text, "100\t3.00");
+}
+
+#[test]
+fn nul_in_the_text_is_dropped() {
+    assert_eq!(parse_mail("Subject: Drip edge\n\nAppro\0ved").unwrap().text, "Approved");
+}
+
+#[test]
+fn failed_action_after_a_tab_is_a_permanent_bounce() {
+    let content = "\
+Content-Type: multipart/report; report-type=delivery-status; boundary=part
+
+--part
+Content-Type: message/delivery-status
+
+Action:\tfailed
+--part--";
+
+    assert_eq!(parse_mail(content).unwrap().kind, MessageKind::PermanentBounce);
+}
