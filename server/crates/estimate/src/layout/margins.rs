@@ -6,11 +6,9 @@ use super::{PageRows, Row, iterate_rows};
 use crate::TextSource;
 use crate::text::{is_digits, to_key};
 
-/// Fractions of the page height.
+/// Fractions of the page height. A photo, or a print on larger paper, adds space around the text.
 const HEADER_BOTTOM: f32 = 0.2;
-const FOOTER_TOP: f32 = 0.88;
-/// A photo includes the surroundings of the sheet.
-const OCR_FOOTER_TOP: f32 = 0.7;
+const FOOTER_TOP: f32 = 0.7;
 
 /// Removes each page's number, and the leading and trailing rows that are printed at the same
 /// height on `min_page_count` pages. A page header ends at the table's header.
@@ -33,11 +31,7 @@ pub fn remove_margin_rows(
     };
     let count_margin_rows = |rows: &[Row]| rows.iter().take_while(is_margin_row).count();
     for page in pages {
-        match find_page_number_row(page) {
-            Some(index) if is_in_footer(&page.rows[index], page) => page.rows.truncate(index),
-            Some(index) => drop(page.rows.remove(index)),
-            None => {}
-        }
+        remove_page_number(page);
         let footer_rows = page.rows.iter().rev().take_while(|row| is_in_footer(row, page));
         let footer_row_count = footer_rows.take_while(is_margin_row).count();
         page.rows.truncate(page.rows.len() - footer_row_count);
@@ -52,6 +46,16 @@ pub fn remove_margin_rows(
     }
 }
 
+/// In a footer, also removes the rows below the number, unless one has an amount: the number is
+/// then the start of a note, such as `Page 4 of the report`.
+fn remove_page_number(page: &mut PageRows) {
+    let Some(index) = find_page_number_row(page) else { return };
+    let row = page.rows.remove(index);
+    if is_in_footer(&row, page) && page.rows[index..].iter().all(|row| row.count_amounts() == 0) {
+        page.rows.truncate(index);
+    }
+}
+
 /// Finds the header or footer row that has a cell such as `Page: 3` or `Page 3 of 6`.
 pub fn find_page_number_row(page: &PageRows) -> Option<usize> {
     page.rows.iter().rposition(|row| {
@@ -63,6 +67,5 @@ pub fn find_page_number_row(page: &PageRows) -> Option<usize> {
 }
 
 fn is_in_footer(row: &Row, page: &PageRows) -> bool {
-    let footer_top = if row.source == TextSource::Ocr { OCR_FOOTER_TOP } else { FOOTER_TOP };
-    row.baseline > footer_top * page.page.height
+    row.baseline > FOOTER_TOP * page.page.height
 }

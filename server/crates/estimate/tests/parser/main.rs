@@ -4,6 +4,7 @@ mod cover;
 mod documents;
 mod families;
 mod fixture;
+mod margins;
 mod misreads;
 mod properties;
 mod readings;
