@@ -8,8 +8,8 @@ use crate::ocr::repair_page;
 use crate::reconciliation::{find_line_item_total, find_unreconciled_section, sum_counted_lines};
 use crate::report::read_report;
 use crate::summary::read_summary;
-use crate::table::{read_item_table, read_only_roof};
-use crate::{DocumentContent, Estimate, FailureReason, Page, RoofBlock, SectionNote, TextSource};
+use crate::table::{read_grand_total_roof, read_item_table};
+use crate::{DocumentContent, Estimate, FailureReason, Page, RoofBlock, SectionNote};
 
 /// The title of the PDF that this product sends, which insurers attach to their replies.
 const SUPPLEMENT_TITLE_KEY: &str = "supplementalestimate";
@@ -51,7 +51,7 @@ fn read_estimate(pages: &[PageRows]) -> Option<Estimate> {
         }
     }
     if estimate.roofs.is_empty() {
-        estimate.roofs.extend(read_only_roof(pages, &estimate.lines));
+        estimate.roofs.extend(read_grand_total_roof(pages, &estimate.lines));
     }
     let total = table.total.or_else(|| find_line_item_total(&estimate.lines, &estimate.summary));
     estimate.summary.line_item_total = total;
@@ -68,11 +68,6 @@ fn is_own_supplement(estimate: &Estimate, first_page_rows: &[Row]) -> bool {
 }
 
 fn find_failure_reason(pages: &[Page]) -> FailureReason {
-    if pages.iter().any(|page| !page.words.is_empty()) {
-        FailureReason::NotAnEstimate
-    } else if pages.iter().any(|page| page.source == TextSource::Ocr) {
-        FailureReason::Unreadable
-    } else {
-        FailureReason::OcrRequired
-    }
+    let has_text = pages.iter().any(|page| !page.words.is_empty());
+    if has_text { FailureReason::NotAnEstimate } else { FailureReason::Unreadable }
 }

@@ -1,6 +1,7 @@
 //! Reads the item tables: lines, notes, sections, roof blocks and printed totals.
 
 mod amounts;
+mod deferral;
 mod description;
 mod header;
 mod illegible;
@@ -18,11 +19,11 @@ use std::collections::HashSet;
 use rust_decimal::Decimal;
 
 use crate::layout::{PageRows, find_median, group_rows, remove_margin_rows};
-use crate::reconciliation::{mark_lost_deferred_lines, resolve_deferred_lines};
+use deferral::{mark_lost_deferred_lines, resolve_deferred_lines};
 use header::is_header_row;
 pub use header::{find_headers, iterate_title_keys};
 use reader::TableReader;
-pub use roof::read_only_roof;
+pub use roof::read_grand_total_roof;
 pub use sections::Section;
 
 /// Sketch labels are 6 points high beside tables of 8 to 10 points.
@@ -42,13 +43,13 @@ impl ItemTable {
         lines.map(|line| line.line_no.as_str()).filter(|number| !number.is_empty()).collect()
     }
 
+    fn has_section_total(&self) -> bool {
+        self.sections.iter().any(|section| section.total.is_some() && !section.lines.is_empty())
+    }
+
     /// An invoice has the same columns, but neither line numbers nor section totals.
     fn is_estimate(&self) -> bool {
-        !self.collect_line_numbers().is_empty()
-            || self
-                .sections
-                .iter()
-                .any(|section| section.total.is_some() && !section.lines.is_empty())
+        !self.collect_line_numbers().is_empty() || self.has_section_total()
     }
 }
 
@@ -82,8 +83,8 @@ fn select_body_text<'a>(pages: &[PageRows<'a>]) -> Option<Vec<PageRows<'a>>> {
     Some(pages)
 }
 
-/// Keeps the longest table and its other coverages, which have a grand total and line numbers of
-/// their own. Any other table is a sample, a recap or another version.
+/// Keeps the longest table and its other coverages, which have totals and line numbers of their
+/// own. Any other table is a sample, a recap or another version.
 fn merge_tables(tables: Vec<ItemTable>) -> Option<ItemTable> {
     let mut tables: Vec<_> =
         tables.into_iter().filter(ItemTable::is_estimate).enumerate().collect();
@@ -92,7 +93,7 @@ fn merge_tables(tables: Vec<ItemTable>) -> Option<ItemTable> {
     for (index, table) in tables {
         let numbers = table.collect_line_numbers();
         let is_distinct = |other: &ItemTable| {
-            table.total.is_some()
+            (table.total.is_some() || table.has_section_total())
                 && !numbers.is_empty()
                 && numbers.is_disjoint(&other.collect_line_numbers())
         };

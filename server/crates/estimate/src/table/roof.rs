@@ -34,7 +34,7 @@ pub fn read_roof_block(rows: &[&Row]) -> Option<RoofBlock> {
 /// Reads the measurements under `Grand Total Areas`. They are summed over all roofs, undamaged ones
 /// included, so they are used only if one section has every line in squares and one of those lines
 /// covers the whole area.
-pub fn read_only_roof(pages: &[PageRows], lines: &[EstimateLine]) -> Option<RoofBlock> {
+pub fn read_grand_total_roof(pages: &[PageRows], lines: &[EstimateLine]) -> Option<RoofBlock> {
     let rows = iterate_rows(pages).skip_while(|row| !row.key.starts_with(GRAND_TOTAL_KEY));
     let roof = read_roof_block(&rows.skip(1).collect::<Vec<_>>())?;
     let roof_lines: Vec<&EstimateLine> = lines.iter().filter(|line| line.unit == "SQ").collect();

@@ -119,7 +119,7 @@ fn adjuster_email_comes_from_a_letter_signed_by_the_adjuster() {
 }
 
 #[test]
-fn carrier_claims_mailbox_stands_in_for_the_adjuster() {
+fn adjuster_email_falls_back_to_the_claims_mailbox() {
     let estimate = parse_estimate(&[
         "
  Harrowgate Mutual
@@ -131,18 +131,37 @@ fn carrier_claims_mailbox_stands_in_for_the_adjuster() {
 }
 
 #[test]
-fn homeowner_and_vendor_addresses_are_never_the_adjuster_email() {
+fn homeowner_address_is_not_the_adjuster_email() {
     let estimate = parse_estimate(&[
         "
  Harrowgate Mutual
-    Insured:   Odette Bramwell      E-mail:   odette.claims@mail.example
+    Insured:   Odette Bramwell      E-mail:   odette.claims@mail.example",
+        TABLE,
+    ]);
+
+    assert_eq!(estimate.adjuster_email, None);
+}
+
+#[test]
+fn contractor_address_below_the_adjuster_is_not_the_adjuster_email() {
+    let estimate = parse_estimate(&[
+        "
+ Harrowgate Mutual
  Claim Rep.:   Ruben Achterberg
  Contractor:   Keswick Roofing      E-mail:   claims@keswick.example",
-        "
+        TABLE,
+    ]);
+
+    assert_eq!(estimate.adjuster_email, None);
+}
+
+#[test]
+fn address_in_a_note_is_not_the_adjuster_email() {
+    let estimate = parse_estimate(&["
+ Harrowgate Mutual
  DESCRIPTION                  QUANTITY  UNIT PRICE    TAX       RCV   DEPREC.       ACV
  1. Drip edge                100.00 LF        3.00   6.00    306.00   (50.00)    256.00
- Order from claims@supplier.example today.",
-    ]);
+ Order from claims@supplier.example today."]);
 
     assert_eq!(estimate.adjuster_email, None);
 }

@@ -93,7 +93,7 @@ proptest! {
     }
 
     #[test]
-    fn corrupted_words_give_a_result_that_survives_json(
+    fn corrupted_words_give_a_result_that_round_trips_through_json(
         edits in vec((any::<Index>(), "[-0-9.,$()*:/ASé²]{0,32}", proptest::num::f32::ANY), 1..6),
         is_scan: bool,
     ) {

@@ -113,7 +113,7 @@ fn base_service_charges_are_not_part_of_the_line_item_total() {
 }
 
 #[test]
-fn tax_does_not_stand_in_for_an_unreadable_price() {
+fn tax_is_not_read_as_an_illegible_price() {
     let estimate = parse_ocr_table(
         "
  1. Drip edge                100.00 LF        ####   6.00    306.00   (50.00)    256.00",
