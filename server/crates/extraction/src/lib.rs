@@ -1,11 +1,10 @@
 //! Extracts positioned words from a document's files and passes them to the `estimate` parser.
 
-mod device;
 mod ocr;
 mod pdf;
 mod photo;
 mod scan;
-mod words;
+mod watchdog;
 
 use estimate::{DocumentContent, FailureReason, Page, ParsedDocument};
 

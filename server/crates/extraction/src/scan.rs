@@ -1,7 +1,9 @@
 //! A page whose text may exist only as pixels or outlines.
 
 use std::sync::Arc;
+use std::time::Duration;
 
+use anyhow::anyhow;
 use estimate::Page;
 use hayro::hayro_syntax::Pdf;
 use hayro::vello_cpu::kurbo::Size;
@@ -9,6 +11,10 @@ use image::GrayImage;
 
 use crate::pdf::render_pdf_page;
 use crate::photo::decode_photo;
+use crate::watchdog::run_with_watchdog;
+
+/// A page takes about a second, and the work on the other pages in progress counts too.
+const RENDER_CPU_TIMEOUT: Duration = Duration::from_secs(20);
 
 pub struct ExtractedPage {
     pub page: Page,
@@ -29,10 +35,14 @@ pub enum Scan {
 
 impl Scan {
     pub fn load_image(&self) -> anyhow::Result<GrayImage> {
-        match self {
-            Self::Photo(bytes) => Ok(decode_photo(bytes)?),
-            Self::PdfPage { pdf, page_index, pixel_size } => {
-                render_pdf_page(&pdf.pages()[*page_index], *pixel_size)
+        match *self {
+            Self::Photo(ref bytes) => Ok(decode_photo(bytes)?),
+            Self::PdfPage { ref pdf, page_index, pixel_size } => {
+                let pdf = Arc::clone(pdf);
+                run_with_watchdog(RENDER_CPU_TIMEOUT, move |_| {
+                    render_pdf_page(&pdf.pages()[page_index], pixel_size)
+                })
+                .map_err(|reason| anyhow!("rendering failed with reason={reason:?}"))?
             }
         }
     }

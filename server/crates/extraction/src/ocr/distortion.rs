@@ -76,8 +76,9 @@ pub fn remove_distortion(image: GrayImage, distortion: Distortion) -> GrayImage 
 impl Coefficients {
     /// Returns the middle row's offset at `x`, and its change from there to the last row.
     fn calculate_offsets(&self, x: f64) -> (f64, f64) {
-        let [tilt, bow, wave] = calculate_terms(x);
-        let sum_terms = |factors: &[f64]| factors[0] * tilt + factors[1] * bow + factors[2] * wave;
+        let [linear, quadratic, cubic] = calculate_terms(x);
+        let sum_terms =
+            |factors: &[f64]| factors[0] * linear + factors[1] * quadratic + factors[2] * cubic;
         (sum_terms(&self.0[..3]), sum_terms(&self.0[3..]))
     }
 

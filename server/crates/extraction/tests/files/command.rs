@@ -1,34 +1,12 @@
-use std::fs;
-use std::process::{Command, Output};
-
-use serde_json::{Value, json};
+use serde_json::json;
 
 use crate::builder::{TABLE, build_text_pdf};
 use crate::images::{build_blank_photo, encode_png, render_page};
-
-fn build_command() -> Command {
-    Command::new(env!("CARGO_BIN_EXE_parse-document"))
-}
-
-fn run_command(command: &mut Command, files: &[Vec<u8>]) -> anyhow::Result<Output> {
-    let directory = tempfile::tempdir()?;
-    for (index, bytes) in files.iter().enumerate() {
-        let path = directory.path().join(index.to_string());
-        fs::write(&path, bytes)?;
-        command.arg(path);
-    }
-    let output = command.output()?;
-    assert!(output.status.success());
-    Ok(output)
-}
-
-fn run_parser(command: &mut Command, files: &[Vec<u8>]) -> anyhow::Result<Value> {
-    Ok(serde_json::from_slice(&run_command(command, files)?.stdout)?)
-}
+use crate::runner::{build_command, read_json, run_command};
 
 #[test]
 fn estimate_is_printed_as_json() {
-    let document = run_parser(&mut build_command(), &[build_text_pdf(TABLE)]).unwrap();
+    let document = read_json(&mut build_command(), &[build_text_pdf(TABLE)]);
 
     assert_eq!(document["kind"], "estimate");
     assert_eq!(document["lines"][0]["total"], "306.00");
@@ -37,11 +15,10 @@ fn estimate_is_printed_as_json() {
 
 #[test]
 fn several_files_are_the_pages_of_one_document() {
-    let document = run_parser(
+    let document = read_json(
         &mut build_command(),
         &[build_text_pdf("Claim Number: 4410-KT"), build_text_pdf(TABLE)],
-    )
-    .unwrap();
+    );
 
     assert_eq!(document["claim_number"], "4410-KT");
     assert_eq!(document["lines"][0]["page_number"], 2);
@@ -49,7 +26,7 @@ fn several_files_are_the_pages_of_one_document() {
 
 #[test]
 fn failure_is_printed_with_a_successful_exit_status() {
-    let document = run_parser(&mut build_command(), &[b"not a PDF".to_vec()]).unwrap();
+    let document = read_json(&mut build_command(), &[b"not a PDF".to_vec()]);
 
     assert_eq!(document, json!({ "page_count": 0, "kind": "failed", "failure_reason": "corrupt" }));
 }
@@ -59,14 +36,14 @@ fn ocr_prints_its_progress() {
     let files =
         [build_text_pdf("Claim Number: 4410-KT"), encode_png(&render_page(build_text_pdf(TABLE)))];
 
-    let output = run_command(&mut build_command(), &files).unwrap();
+    let output = run_command(&mut build_command(), &files);
 
     assert_eq!(String::from_utf8_lossy(&output.stderr), "progress 0 1\nprogress 1 1\n");
 }
 
 #[test]
 fn photo_requires_ocr_when_it_is_disabled() {
-    let document = run_parser(build_command().arg("--no-ocr"), &[build_blank_photo()]).unwrap();
+    let document = read_json(build_command().arg("--no-ocr"), &[build_blank_photo()]);
 
     assert_eq!(document["failure_reason"], "ocr_required");
 }
@@ -75,14 +52,14 @@ fn photo_requires_ocr_when_it_is_disabled() {
 fn photo_after_a_reconciled_table_needs_no_ocr() {
     let files = [build_text_pdf(TABLE), build_blank_photo()];
 
-    let document = run_parser(build_command().arg("--no-ocr"), &files).unwrap();
+    let document = read_json(build_command().arg("--no-ocr"), &files);
 
     assert_eq!(document["is_reconciled"], true);
 }
 
 #[test]
 fn photo_requires_ocr_when_tesseract_is_missing() {
-    let document = run_parser(build_command().env("PATH", ""), &[build_blank_photo()]).unwrap();
+    let document = read_json(build_command().env("PATH", ""), &[build_blank_photo()]);
 
     assert_eq!(document["failure_reason"], "ocr_required");
 }
@@ -91,7 +68,7 @@ fn photo_requires_ocr_when_tesseract_is_missing() {
 fn unreconciled_text_is_kept_when_tesseract_is_missing() {
     let files = [build_text_pdf(&TABLE.replace("Line Item Totals:", "")), build_blank_photo()];
 
-    let document = run_parser(build_command().env("PATH", ""), &files).unwrap();
+    let document = read_json(build_command().env("PATH", ""), &files);
 
     assert_eq!(document["is_reconciled"], false);
 }

@@ -1,20 +1,15 @@
 use estimate::{DocumentContent, FailureReason};
-use extraction::{MAX_OCR_PAGE_COUNT, MAX_PAGE_COUNT, OcrMode, extract_pdf_pages, parse_files};
+use extraction::{MAX_OCR_PAGE_COUNT, MAX_PAGE_COUNT, extract_pdf_pages};
 use image::DynamicImage;
 use image::codecs::jpeg::JpegEncoder;
 
-use crate::builder::{TABLE, build_pdf, build_pdf_with, build_text_pdf, draw_text};
+use crate::builder::{TABLE, build_multipage_pdf, build_pdf, build_text_pdf, draw_text};
 use crate::images::{build_blank_photo, encode_png, render_page};
+use crate::runner::{assert_failure, build_command, parse_files, read_json};
 
 /// One page that reads "Drip edge", encrypted with `qpdf --encrypt USER_PASSWORD owner 256`.
 const USER_PASSWORD_PDF: &[u8] = include_bytes!("fixtures/user-password.pdf");
 const OWNER_PASSWORD_PDF: &[u8] = include_bytes!("fixtures/owner-password.pdf");
-
-fn assert_failure(bytes: impl Into<Vec<u8>>, failure_reason: FailureReason) {
-    let document = parse_files(vec![bytes.into()], OcrMode::Enabled(&|_, _| {}));
-
-    assert_eq!(document.content, DocumentContent::Failed { failure_reason });
-}
 
 #[test]
 fn empty_file_is_corrupt() {
@@ -49,15 +44,12 @@ fn owner_password_alone_is_readable() {
 
 #[test]
 fn document_at_the_page_limit_is_read() {
-    assert_eq!(
-        parse_files(vec![build_pdf_with(200, 0, |_| {})], OcrMode::Disabled).page_count,
-        200
-    );
+    assert_eq!(parse_files(&[build_multipage_pdf(200, 0, |_| {})]).page_count, 200);
 }
 
 #[test]
 fn document_above_the_page_limit_is_refused() {
-    assert_failure(build_pdf_with(201, 0, |_| {}), FailureReason::TooManyPages);
+    assert_failure(build_multipage_pdf(201, 0, |_| {}), FailureReason::TooManyPages);
 }
 
 #[test]
@@ -75,16 +67,16 @@ fn outlined_glyphs_with_stray_text_require_ocr() {
         draw_text(content, 100.0, 20.0, "Page 1");
     });
 
-    let content = parse_files(vec![bytes], OcrMode::Disabled).content;
+    let document = read_json(build_command().arg("--no-ocr"), &[bytes]);
 
-    assert_eq!(content, DocumentContent::Failed { failure_reason: FailureReason::OcrRequired });
+    assert_eq!(document["failure_reason"], "ocr_required");
 }
 
 #[test]
 fn scans_above_the_ocr_page_limit_are_refused() {
     let files = vec![build_blank_photo(); MAX_OCR_PAGE_COUNT + 1];
 
-    let content = parse_files(files, OcrMode::Disabled).content;
+    let content = parse_files(&files).content;
 
     assert_eq!(content, DocumentContent::Failed { failure_reason: FailureReason::TooManyPages });
 }
@@ -109,6 +101,11 @@ fn huge_dimensions_are_refused_from_the_header() {
     jpeg[frame_index + 5..][..4].fill(0x3F);
 
     assert_failure(jpeg, FailureReason::ImageTooLarge);
+}
+
+#[test]
+fn blank_pdf_is_unreadable() {
+    assert_failure(build_pdf(|_| {}), FailureReason::Unreadable);
 }
 
 #[test]

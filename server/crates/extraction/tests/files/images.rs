@@ -8,6 +8,8 @@ use hayro::{RenderCache, RenderSettings};
 use image::{DynamicImage, GrayImage, ImageFormat, Luma, RgbaImage};
 use pdf_writer::{Content, Finish, Name, Rect, Ref};
 
+use crate::builder::start_pdf;
+
 /// About 200 dpi.
 const PIXELS_PER_POINT: f32 = 2.75;
 const HEIGHT_PIXELS: u16 = 400;
@@ -40,24 +42,18 @@ pub fn build_blank_photo() -> Vec<u8> {
 
 /// Builds a PDF whose only page is the grayscale `image`.
 pub fn build_scanned_pdf(image: &DynamicImage) -> Vec<u8> {
-    let [catalog_id, tree_id, page_id, image_id, content_id] = [1, 2, 3, 4, 5].map(Ref::new);
     let [width, height] =
         [image.width(), image.height()].map(|side| side as f32 / PIXELS_PER_POINT);
-    let image_name = Name(b"Scan");
+    let (image_name, image_id) = (Name(b"Scan"), Ref::new(5));
     let mut content = Content::new();
     content.transform([width, 0.0, 0.0, height, 0.0, 0.0]).x_object(image_name);
 
-    let mut pdf = pdf_writer::Pdf::new();
-    pdf.catalog(catalog_id).pages(tree_id);
-    pdf.pages(tree_id).kids([page_id]).count(1);
-    let mut page = pdf.page(page_id);
-    page.parent(tree_id).media_box(Rect::new(0.0, 0.0, width, height)).contents(content_id);
-    page.resources().x_objects().pair(image_name, image_id);
-    page.finish();
+    let mut pdf = start_pdf(Rect::new(0.0, 0.0, width, height), &content.finish(), |resources| {
+        resources.x_objects().pair(image_name, image_id);
+    });
     let mut object = pdf.image_xobject(image_id, image.as_bytes());
     object.width(image.width() as i32).height(image.height() as i32).bits_per_component(8);
     object.color_space().device_gray();
     object.finish();
-    pdf.stream(content_id, &content.finish());
     pdf.finish()
 }

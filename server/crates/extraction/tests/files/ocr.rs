@@ -1,7 +1,6 @@
 //! These tests run Tesseract.
 
 use estimate::{DocumentContent, Estimate};
-use extraction::{OcrMode, parse_files};
 use image::codecs::jpeg::JpegEncoder;
 use image::{ImageEncoder, Luma, LumaA};
 use imageproc::geometric_transformations::{Border, Interpolation, rotate_about_center};
@@ -9,19 +8,20 @@ use imageproc::map::{map_enumerated_pixels, map_pixels};
 
 use crate::builder::{TABLE, build_pdf, build_text_pdf, draw_rows};
 use crate::images::{build_scanned_pdf, encode_png, render_page};
+use crate::runner::parse_files;
 
 /// A little-endian TIFF block whose only entry is orientation 2: mirrored.
 const MIRRORED_EXIF: &[u8] = b"II*\0\x08\0\0\0\x01\0\x12\x01\x03\0\x01\0\0\0\x02\0\0\0\0\0\0\0";
 
-fn parse_estimate(files: Vec<Vec<u8>>) -> Estimate {
-    match parse_files(files, OcrMode::Enabled(&|_, _| {})).content {
+fn parse_estimate(files: &[Vec<u8>]) -> Estimate {
+    match parse_files(files).content {
         DocumentContent::Estimate(estimate) => *estimate,
         other => panic!("expected an estimate, got {other:?}"),
     }
 }
 
 fn assert_table_is_read(file: Vec<u8>) {
-    let estimate = parse_estimate(vec![file]);
+    let estimate = parse_estimate(&[file]);
 
     assert_eq!(estimate.lines[0].description, "Drip edge");
     assert!(estimate.is_reconciled, "{estimate:?}");
@@ -98,7 +98,7 @@ DESCRIPTION         QUANTITY   UNIT PRICE    TAX      RCV
 Line Item Totals: BRAMWELL                  6.00   446.00",
     ));
 
-    let estimate = parse_estimate(vec![first_page, encode_png(&second_page)]);
+    let estimate = parse_estimate(&[first_page, encode_png(&second_page)]);
 
     assert_eq!(estimate.lines[1].page_number, 2);
     assert!(estimate.is_reconciled);
@@ -118,7 +118,7 @@ Totals: Roof                                6.00   306.00",
         content.set_line_width(0.5).move_to(36.0, 711.0).line_to(380.0, 711.0).stroke();
     });
 
-    let estimate = parse_estimate(vec![encode_png(&render_page(pdf))]);
+    let estimate = parse_estimate(&[encode_png(&render_page(pdf))]);
 
     assert!(estimate.lines[1].is_paid_when_incurred, "{estimate:?}");
     assert!(!estimate.lines[1].is_unverified, "{estimate:?}");

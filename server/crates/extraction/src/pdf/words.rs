@@ -7,7 +7,7 @@ use estimate::{Page, TextSource, Word};
 use hayro::vello_cpu::kurbo::{Affine, Point, Rect};
 use unicode_normalization::char::decompose_compatible;
 
-use crate::device::{PositionedGlyph, Segment};
+use super::device::{PositionedGlyph, Segment};
 
 /// A quantity and its unit can be 0.19 em apart with no space between them.
 const MAX_GLYPH_GAP_EM: f64 = 0.10;
