@@ -48,7 +48,7 @@ fn parse_paths(Arguments { no_ocr, paths }: &Arguments) -> ParsedDocument {
         extraction::parse_files(files, ocr_mode)
     };
     match paths.iter().map(fs::read).collect() {
-        // The PDF interpreter can panic on malformed input.
+        // An image decoder can panic on malformed input.
         Ok(files) => panic::catch_unwind(|| parse_files(files))
             .unwrap_or_else(|_| extraction::build_failure(FailureReason::Corrupt)),
         Err(error) => {

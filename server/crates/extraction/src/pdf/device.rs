@@ -38,7 +38,7 @@ pub struct TextDevice {
     pub has_outlines: bool,
     /// The size in points of one pixel of the page's finest image.
     pub pixel_size: Option<Size>,
-    page_bounds: Rect,
+    pub page_bounds: Rect,
     clip_stack: Vec<Rect>,
 }
 

@@ -31,6 +31,19 @@ fn zero_padding_is_not_truncation() {
 }
 
 #[test]
+fn wrong_offset_of_an_object_is_repaired_on_every_page() {
+    let mut bytes = build_multipage_pdf(8, 0, |content| draw_text(content, 100.0, 700.0, "Drip"));
+    let find_offset = |header: &[u8]| bytes.windows(7).position(|window| window == header).unwrap();
+    // Moves the font and the content stream, which all pages share, by one byte.
+    let range = find_offset(b"3 0 obj") - 1..find_offset(b"5 0 obj");
+    bytes[range].rotate_left(1);
+
+    let pages = extract_pdf_pages(bytes, MAX_PAGE_COUNT).unwrap();
+
+    assert_eq!(pages.iter().flat_map(|extracted| &extracted.page.words).count(), 8);
+}
+
+#[test]
 fn user_password_is_reported() {
     assert_failure(USER_PASSWORD_PDF, FailureReason::Password);
 }
