@@ -5,7 +5,7 @@ use std::mem;
 use rust_decimal::Decimal;
 
 use crate::EstimateSummary;
-use crate::layout::{PageRows, Row, iterate_rows};
+use crate::layout::{MIN_STAMP_SIZE_RATIO, PageRows, Row, iterate_rows};
 use crate::number::{parse_amount, sum_amounts};
 use crate::text::{contains_any, starts_with_any, to_key};
 
@@ -50,8 +50,9 @@ pub fn read_summary(pages: &[PageRows]) -> EstimateSummary {
 fn read_entries(row: &Row) -> Vec<Entry> {
     let mut entries: Vec<Entry> = Vec::new();
     let mut label = String::new();
+    let max_font_size = MIN_STAMP_SIZE_RATIO * row.font_size;
     for cell in row.split_cells() {
-        for word in cell {
+        for word in cell.iter().filter(|word| word.font_size < max_font_size) {
             label.extend(to_key(&word.text).chars().filter(char::is_ascii_alphabetic));
         }
         let Some(amount) = cell.last().and_then(|word| parse_amount(&word.text)) else { continue };

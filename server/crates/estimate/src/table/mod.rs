@@ -18,7 +18,7 @@ use std::collections::HashSet;
 
 use rust_decimal::Decimal;
 
-use crate::layout::{PageRows, find_median, group_rows, remove_margin_rows};
+use crate::layout::{MIN_STAMP_SIZE_RATIO, PageRows, find_median, group_rows, remove_margin_rows};
 use deferral::{mark_lost_deferred_lines, resolve_deferred_lines};
 use header::is_header_row;
 pub use header::{find_headers, iterate_title_keys};
@@ -28,8 +28,6 @@ pub use sections::Section;
 
 /// Sketch labels are 6 points high beside tables of 8 to 10 points.
 const MIN_TEXT_TO_HEADER_SIZE_RATIO: f32 = 0.78;
-/// Larger text is a stamp or a watermark.
-const MAX_TEXT_TO_HEADER_SIZE_RATIO: f32 = 2.5;
 
 /// The sections up to one grand total.
 pub struct ItemTable {
@@ -76,7 +74,7 @@ fn select_body_text<'a>(pages: &[PageRows<'a>]) -> Option<Vec<PageRows<'a>>> {
     let table_page_count = header_font_sizes.len();
     let font_size = find_median(header_font_sizes.into_iter())?;
     let min_size = font_size * MIN_TEXT_TO_HEADER_SIZE_RATIO;
-    let max_size = font_size * MAX_TEXT_TO_HEADER_SIZE_RATIO;
+    let max_size = font_size * MIN_STAMP_SIZE_RATIO;
     let mut pages: Vec<PageRows> =
         pages.iter().map(|page| group_rows(page.page, page.number, min_size..max_size)).collect();
     remove_margin_rows(&mut pages, table_page_count.div_ceil(2).max(2), is_header_row);

@@ -1,11 +1,12 @@
 //! Turns monospaced text into pages. Two or more spaces separate cells. The first character of a
 //! row is its style: a space for a new paragraph, `~` for wrapped text, `-` for struck-through
-//! text, `.` for a small label on the row above, and `_` for the page's footer.
+//! text, `.` for a small label and `!` for a stamp on the row above, and `_` for the page's footer.
 
 use estimate::{DocumentContent, Estimate, EstimateLine, Page, TextSource, Word, parse_document};
 
 const FONT_SIZE: f32 = 10.0;
 const LABEL_FONT_SIZE: f32 = 6.0;
+const STAMP_FONT_SIZE: f32 = 72.0;
 const CHARACTER_WIDTH: f32 = 5.0;
 const FOOTER_BASELINE: f32 = 730.0;
 
@@ -25,12 +26,16 @@ pub fn build_page(text: &str) -> Page {
     for row in text.lines().filter(|row| !row.is_empty()) {
         let (style, content) = row.split_at(1);
         baseline = match style {
-            "." => baseline,
+            "." | "!" => baseline,
             "~" => baseline + 1.1 * FONT_SIZE,
             "_" => FOOTER_BASELINE,
             _ => baseline + 1.6 * FONT_SIZE,
         };
-        let font_size = if style == "." { LABEL_FONT_SIZE } else { FONT_SIZE };
+        let font_size = match style {
+            "." => LABEL_FONT_SIZE,
+            "!" => STAMP_FONT_SIZE,
+            _ => FONT_SIZE,
+        };
         let is_struck_through = style == "-";
         let mut left = 36.0;
         for text in content.split(' ').map(str::to_owned) {

@@ -139,3 +139,16 @@ fn symbility_summary_takes_the_applied_deductible() {
     };
     assert_eq!(estimate.summary, expected);
 }
+
+#[test]
+fn stamp_across_a_row_is_not_part_of_its_label() {
+    let estimate = parse_estimate(&[
+        TABLE,
+        "
+ Line Item Total                              300.00
+ Total Recoverable Depreciation                50.00
+!                                   COPY",
+    ]);
+
+    assert_eq!(estimate.summary.recoverable_depreciation, Some(dec!(50)));
+}
