@@ -1,10 +1,12 @@
 //! Opens a PDF and extracts the words of its pages.
 
 mod device;
+mod empty_font;
 mod render;
 mod words;
 
 use std::ops::Range;
+use std::sync::Arc;
 use std::time::Duration;
 
 use estimate::{FailureReason, Page, TextSource, Word};
@@ -20,6 +22,7 @@ use rayon::slice::ParallelSlice;
 use crate::scan::{ExtractedPage, Scan};
 use crate::watchdog::{Watchdog, run_with_watchdog};
 use device::TextDevice;
+use empty_font::resolve_empty_font;
 pub use render::render_pdf_page;
 use words::build_page;
 
@@ -99,7 +102,9 @@ fn record_page<'a>(pdf_page: &PdfPage<'a>, cache: &InterpreterCache<'a>) -> Text
     let (width, height) = pdf_page.render_dimensions();
     let bounds = Rect::new(0.0, 0.0, width.into(), height.into());
     let transform = pdf_page.initial_transform(true).to_kurbo();
-    let mut context = Context::new(transform, bounds, cache, pdf_page.xref(), build_settings());
+    let settings =
+        InterpreterSettings { font_resolver: Arc::new(resolve_empty_font), ..build_settings() };
+    let mut context = Context::new(transform, bounds, cache, pdf_page.xref(), settings);
     let mut device = TextDevice::new(bounds);
     interpret_page(pdf_page, &mut context, &mut device);
     device
