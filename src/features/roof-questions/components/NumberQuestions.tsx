@@ -35,7 +35,7 @@ export function StepperQuestion({ field, drawing }: { field: StepperField; drawi
   const { t } = useTranslation('roofQuestions');
   const form = useRoofFormContext();
   const stepper = (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row items-center gap-2">
       {drawing}
       <Stepper
         {...STEPPER_FIELDS[field]}

@@ -45,6 +45,7 @@ export function useRoofQuestionsScreen() {
     profileQuery,
     form,
     queuedWrite: saving.isPending ? undefined : queuedWrite,
+    isRefused: Boolean(queuedWrite?.refusalMessage),
     hasEstimate: claim.baseline_document_id !== null,
     hasNewPrefill: claim.has_roof_profile && form.hasUnsavedPrefill,
     isBusy: saving.isPending || form.isPrefillOutdated,

@@ -19,6 +19,7 @@ export function RoofQuestionsScreen() {
       {() => (
         <RoofFormContext value={model.form}>
           <QuestionScrollView>
+            {!model.isRefused && <QueuedAnswersNotice write={model.queuedWrite} />}
             {!model.hasEstimate && <Notice tone="info" icon={FileText} title={t('noEstimate')} />}
             {model.hasNewPrefill && <Notice tone="info" icon={FileText} title={t('newPrefill')} />}
             <RoofChoice />
@@ -27,7 +28,7 @@ export function RoofQuestionsScreen() {
             <ExtraItemQuestions />
           </QuestionScrollView>
           <ScreenFooter>
-            <QueuedAnswersNotice write={model.queuedWrite} />
+            {model.isRefused && <QueuedAnswersNotice write={model.queuedWrite} />}
             <Button label={t('save')} isPending={model.isBusy} onPress={model.saveAnswers} />
           </ScreenFooter>
           <DiscardGuard hasUnsavedInput={model.form.hasUnsavedInput} />
