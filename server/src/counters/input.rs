@@ -73,10 +73,14 @@ fn merge_input(edits: &mut LineEdits, input: CounterLineInput) -> ApiResult<()> 
 
 /// A value that equals the generated one is no edit, so it follows later analyses.
 fn remove_redundant_edits(edits: &mut LineEdits, finding: &Finding) {
+    let justification = finding.select_justification(
+        edits.quantity.unwrap_or(finding.quantity),
+        edits.unit_price.unwrap_or(finding.unit_price),
+    );
     edits.description.en.take_if(|text| *text == finding.description.en);
     edits.description.es.take_if(|text| *text == finding.description.es);
-    edits.justification.en.take_if(|text| *text == finding.justification.en);
-    edits.justification.es.take_if(|text| *text == finding.justification.es);
+    edits.justification.en.take_if(|text| *text == justification.en);
+    edits.justification.es.take_if(|text| *text == justification.es);
     edits.quantity.take_if(|quantity| *quantity == finding.quantity);
     edits.unit_price.take_if(|price| *price == finding.unit_price);
     edits.payable_on_completion.take_if(|flag| *flag == finding.payable_on_completion);

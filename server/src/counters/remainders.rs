@@ -44,11 +44,7 @@ fn apply_remainder(line: &mut StoredLine, remainder: Decimal) {
     } else if line.is_obsolete {
         // Only a quantity that the contractor typed outlives its rule, pending review.
         line.edits.quantity = line.edits.quantity.map(|_| remainder);
-    } else if generated_quantity == Some(remainder) {
-        line.edits.quantity = None;
     } else {
-        line.edits.quantity = Some(remainder);
-        // The generated justification explains another quantity.
-        line.needs_review = generated_quantity.is_some();
+        line.edits.quantity = (generated_quantity != Some(remainder)).then_some(remainder);
     }
 }

@@ -143,9 +143,9 @@ impl StoredLine {
                 .cloned()
                 .unwrap_or_default(),
             description: edits.description.resolve_text(finding.map(|found| &found.description)),
-            justification: edits
-                .justification
-                .resolve_text(finding.map(|found| &found.justification)),
+            justification: edits.justification.resolve_text(
+                finding.map(|found| found.select_justification(quantity, unit_price)),
+            ),
             edited_languages: edits.list_edited_languages(),
             allowed_quantity: finding.map(|found| found.allowed_quantity).unwrap_or_default(),
             quantity,

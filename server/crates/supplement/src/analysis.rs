@@ -5,12 +5,12 @@ use rust_decimal::{Decimal, dec};
 use strum::IntoEnumIterator;
 
 use crate::finding::format_finding_key;
-use crate::justification::LineText;
+use crate::justification::format_line_text;
 use crate::money::round_to_hundredths;
 use crate::rules::{Context, Request, apply_rule};
 use crate::{
-    Finding, LineKind, LocalizedText, MissingMessageError, RoofProfile, Rule, SavedPrices,
-    calculate_line_total,
+    Finding, Language, LineKind, LocalizedText, MissingMessageError, RoofProfile, Rule,
+    SavedPrices, calculate_line_total,
 };
 
 /// A smaller line costs more of the adjuster's attention than it recovers.
@@ -49,7 +49,8 @@ fn build_finding(
         return Ok(None);
     }
 
-    let text = LineText::new(context, request, &deduction);
+    let en = format_line_text(context, request, &deduction, Language::En)?;
+    let es = format_line_text(context, request, &deduction, Language::Es)?;
     let line_numbers = [
         &request.allowance.line_numbers,
         &request.supporting_line_numbers,
@@ -60,8 +61,13 @@ fn build_finding(
         rule,
         kind: request.get_kind(),
         code: request.code.to_owned(),
-        description: LocalizedText::try_from_fn(|language| text.format_description(language))?,
-        justification: LocalizedText::try_from_fn(|language| text.format_justification(language))?,
+        description: LocalizedText { en: en.description, es: es.description },
+        justification: LocalizedText { en: en.justification, es: es.justification },
+        general_justification: LocalizedText {
+            en: en.general_justification,
+            es: es.general_justification,
+        },
+        is_price_explained: rule == Rule::OverheadAndProfit || !deduction.amount.is_zero(),
         allowed_quantity: round_to_hundredths(request.allowance.quantity),
         quantity,
         unit,

@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 use crate::matching::Work;
 use crate::{LocalizedText, PhotoShot, PriceKey, PriceSource, Rule, Unit};
 
-#[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
 pub struct Finding {
     /// Unique in a claim and stable across analyses: `drip_edge`, `steep_charge:removal`.
     pub key: String,
@@ -16,6 +16,10 @@ pub struct Finding {
     pub code: String,
     pub description: LocalizedText,
     pub justification: LocalizedText,
+    /// States neither the measurement nor how the price was calculated.
+    pub general_justification: LocalizedText,
+    /// Whether `justification` states how `unit_price` was calculated.
+    pub is_price_explained: bool,
     pub allowed_quantity: Decimal,
     /// The quantity added to `allowed_quantity`.
     pub quantity: Decimal,
@@ -24,17 +28,23 @@ pub struct Finding {
     pub price_source: PriceSource,
     /// The key under which an edited price may be saved. A net price, a difference and the sum
     /// of a removal and an installation price have none.
-    #[schema(required)]
     pub price_key: Option<PriceKey>,
     /// The carrier's lines that the justification names.
     pub referenced_line_numbers: Vec<String>,
     pub payable_on_completion: bool,
     pub has_code_citation: bool,
     /// Set when the line is created excluded.
-    #[schema(required)]
     pub exclusion_reason: Option<ExclusionReason>,
-    #[schema(required)]
     pub photo: Option<PhotoShot>,
+}
+
+impl Finding {
+    /// Returns the justification that is true of a line with `quantity` and `unit_price`.
+    pub fn select_justification(&self, quantity: Decimal, unit_price: Decimal) -> &LocalizedText {
+        let is_contradicted =
+            quantity != self.quantity || self.is_price_explained && unit_price != self.unit_price;
+        if is_contradicted { &self.general_justification } else { &self.justification }
+    }
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]

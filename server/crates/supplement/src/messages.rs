@@ -60,11 +60,26 @@ pub(crate) fn translate_message(
     key: &str,
     arguments: &[(&'static str, Argument)],
 ) -> Result<String, MissingMessageError> {
-    let values = arguments
+    format_message(language, key, &render_arguments(language, arguments)?)
+}
+
+/// Like [`translate_message`], for several messages that share the rendered `values`.
+pub(crate) fn format_message(
+    language: Language,
+    key: &str,
+    values: &[(&'static str, FluentValue)],
+) -> Result<String, MissingMessageError> {
+    language.format_message(&*LOCALES, key, values)
+}
+
+pub(crate) fn render_arguments(
+    language: Language,
+    arguments: &[(&'static str, Argument)],
+) -> Result<Vec<(&'static str, FluentValue<'static>)>, MissingMessageError> {
+    arguments
         .iter()
         .map(|(name, argument)| Ok((*name, render_argument(language, argument)?)))
-        .collect::<Result<Vec<_>, _>>()?;
-    language.format_message(&*LOCALES, key, &values)
+        .collect()
 }
 
 fn render_argument(

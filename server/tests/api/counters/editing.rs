@@ -68,6 +68,32 @@ async fn text_edit_applies_to_one_language(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn quantity_edit_removes_the_old_measurement_from_the_justification(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    let line =
+        edit_drip_edge(&app, &app.create_opened_claim().await, json!({ "quantity": "300" })).await;
+
+    assert_eq!(
+        line["justification"]["en"],
+        "The estimate lists no new drip edge. \
+         The added quantity is from our scope of work for this roof. \
+         IRC R905.2.8.5 requires drip edge at the eaves and rakes of shingle roofs."
+    );
+}
+
+#[sqlx::test]
+async fn quantity_edit_keeps_the_contractors_own_justification(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_opened_claim().await;
+    edit_drip_edge(&app, &claim_id, json!({ "justification": { "en": "It is rusted." } })).await;
+
+    let line = edit_drip_edge(&app, &claim_id, json!({ "quantity": "300" })).await;
+
+    assert_eq!(line["justification"]["en"], "It is rusted.");
+}
+
+#[sqlx::test]
 async fn generated_values_sent_back_are_not_an_edit(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let input = json!({ "quantity": "246", "unit_price": "3.5" });

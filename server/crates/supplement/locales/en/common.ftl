@@ -11,6 +11,19 @@ quantity-EA = { $number }
 
 # Each rule supplies $item, $condition and $basis as attributes in rules.ftl.
 justification = { allowance }. { $condition }{ measurement-source }. { $basis }{ deduction }.
+# For a line that the contractor changed. It has no figure that the change can contradict.
+general-justification = { allowance }. { $rule ->
+        [debris_disposal] { $condition }.
+        [overhead_and_profit] { $condition }.
+        [shingle_grade] { $condition }.
+        [permit] { $condition }. { $basis }.
+        [roof_covering] { quantity-from-scope }{ $reason ->
+                [none] {""}
+               *[other] {" "}{ $basis }.
+            }
+       *[other] { quantity-from-scope } { $basis }.
+    }
+quantity-from-scope = The added quantity is from our scope of work for this roof.
 allowance = { $allowed_count ->
         [0] The estimate lists no { $item }{ roof-scope }
        *[other] The estimate allows { allowed-item } on { $allowed_lines }

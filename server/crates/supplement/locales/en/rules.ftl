@@ -87,7 +87,7 @@ rule-underlayment = Roofing felt underlayment
 rule-low_slope_underlayment = Second layer of underlayment, low slope
     .item = double-coverage underlayment
     .condition = Shingled slopes from 2/12 to under 4/12 account for { $required } of this roof.
-    .basis = IRC { $citation } requires shingles to be installed to the manufacturer's instructions, which call for two layers at that pitch.
+    .basis = IRC { $citation } requires shingles to be installed to the manufacturer's instructions, which call for two layers below 4/12.
 
 rule-ice_barrier = Ice and water barrier at eaves
     .item = eave ice barrier
@@ -97,7 +97,7 @@ rule-ice_barrier = Ice and water barrier at eaves
         }, takes a strip { $width_in } inches wide, or { $required }.
     .basis = { $citation ->
             [none] The building department requires an ice barrier at this property.
-           *[other] The building department requires an ice barrier at this property, and IRC { $citation } sets that coverage.
+           *[other] The building department requires an ice barrier at this property, and IRC { $citation } sets its coverage.
         }
 
 rule-valley_lining = Valley metal
@@ -135,7 +135,7 @@ rule-hip_ridge_cap = Hip and ridge cap
 rule-ridge_vent = Continuous ridge vent
     .item = new ridge vent
     .condition = This roof has { $required } of ridge vent to be replaced.
-    .basis = It is fastened through the roofing and comes off with it.
+    .basis = A ridge vent is fastened through the roofing and comes off with it.
 
 rule-roof_vent = Roof vent
     .item = new roof { $allowed_count ->
@@ -166,8 +166,8 @@ rule-step_flashing = Step flashing
     .item = new step flashing
     .condition = The flashing to be replaced where the roof meets a sidewall measures { $required }.
     .basis = { $citation ->
-            [none] It is lapped into the roofing and keeps water out of that joint.
-           *[other] It is woven into the shingle courses, and IRC { $citation } requires flashing at sidewalls.
+            [none] Step flashing is lapped into the roofing and keeps water out at the wall.
+           *[other] Step flashing is woven into the shingle courses, and IRC { $citation } requires flashing at sidewalls.
         }
 
 rule-counter_flashing = Counterflashing at headwall
@@ -197,7 +197,7 @@ rule-chimney_cricket = Chimney cricket
             [one] chimney
            *[other] chimneys
         } wider than 30 inches.
-    .basis = IRC { $citation } requires a cricket on the upslope side of a chimney of that width.
+    .basis = IRC { $citation } requires a cricket on the upslope side of any chimney wider than 30 inches.
 
 rule-kick_out_flashing = Kick-out flashing
     .item = kick-out { $allowed_count ->
@@ -210,8 +210,8 @@ rule-kick_out_flashing = Kick-out flashing
            *[other] locations
         }.
     .basis = { $citation ->
-            [none] A kick-out there turns runoff away from the wall.
-           *[other] IRC { $citation } requires flashing there to turn runoff away from the wall.
+            [none] A kick-out turns runoff away from the wall.
+           *[other] IRC { $citation } requires flashing that turns runoff away from the wall.
         }
 
 rule-skylight_flashing = Skylight flashing kit
@@ -246,7 +246,7 @@ rule-gutter = { $parts ->
            *[gutters] gutters
         }
     .condition = The damaged runs measure { $required }.
-    .basis = Our scope replaces them with the same size and material.
+    .basis = The replacements have the same size and material.
 
 rule-satellite_dish = Satellite dish, detach and reset
     .item = satellite dish { $allowed_count ->
@@ -275,7 +275,7 @@ rule-solar_panel = Solar panel, detach and reset
 rule-emergency_tarp = Emergency tarp
     .item = tarp
     .condition = We installed { $required } of tarp on this roof.
-    .basis = It keeps water out until the permanent work is done.
+    .basis = The tarp keeps water out until the permanent work is done.
 
 rule-debris_disposal = Dumpster for roofing debris
     .item = dumpster or debris hauling

@@ -20,6 +20,19 @@ quantity-EA = { $number }
 
 # Each rule supplies $item, $condition and $basis as attributes in rules.ftl.
 justification = { allowance }. { $condition }{ measurement-source }. { $basis }{ deduction }.
+# For a line that the contractor changed. It has no figure that the change can contradict.
+general-justification = { allowance }. { $rule ->
+        [debris_disposal] { $condition }.
+        [overhead_and_profit] { $condition }.
+        [shingle_grade] { $condition }.
+        [permit] { $condition }. { $basis }.
+        [roof_covering] { quantity-from-scope }{ $reason ->
+                [none] {""}
+               *[other] {" "}{ $basis }.
+            }
+       *[other] { quantity-from-scope } { $basis }.
+    }
+quantity-from-scope = La cantidad agregada corresponde a nuestro trabajo en este techo.
 allowance = { $allowed_count ->
         [0] El estimado no incluye { $item }{ roof-scope }
        *[other] El estimado incluye { allowed-item } en { $allowed_lines }

@@ -87,7 +87,7 @@ rule-underlayment = Fieltro (capa base)
 rule-low_slope_underlayment = Segunda capa de fieltro, poca pendiente
     .item = fieltro de doble capa
     .condition = Los lados de teja asfáltica con pendiente de 2/12 a menos de 4/12 suman { $required }.
-    .basis = La sección { $citation } del IRC requiere seguir las instrucciones del fabricante, que indican dos capas con esa pendiente.
+    .basis = La sección { $citation } del IRC requiere seguir las instrucciones del fabricante, que indican dos capas en pendientes menores de 4/12.
 
 rule-ice_barrier = Membrana de hielo y agua en aleros
     .item = membrana de hielo y agua en aleros
@@ -97,7 +97,7 @@ rule-ice_barrier = Membrana de hielo y agua en aleros
         }, se necesita una franja de { $width_in } pulgadas de ancho, es decir, { $required }.
     .basis = El departamento de construcción requiere la membrana en esta propiedad{ $citation ->
             [none] {""}
-           *[other] , y la sección { $citation } del IRC fija ese alcance
+           *[other] , y la sección { $citation } del IRC fija su alcance
         }.
 
 rule-valley_lining = Metal para valle (limahoya)
@@ -113,7 +113,7 @@ rule-drip_edge = Borde de goteo
     .condition = Los bordes que lo necesitan miden { $required }.
     .basis = { $citation ->
             [none] El borde de goteo aleja el agua del entablado y se instala con la cubierta nueva.
-           *[other] La sección { $citation } del IRC lo requiere en los aleros y bordes inclinados de los techos de teja asfáltica.
+           *[other] La sección { $citation } del IRC requiere borde de goteo en los aleros y bordes inclinados de los techos de teja asfáltica.
         }
 
 rule-starter_course = Hilera de arranque
@@ -141,7 +141,7 @@ rule-hip_ridge_cap = { $covering ->
 rule-ridge_vent = Ventila de cumbrera continua
     .item = ventila de cumbrera nueva
     .condition = Hay que reemplazar { $required } de ventila de cumbrera.
-    .basis = Va fijada a través de la cubierta y se retira con ella.
+    .basis = La ventila va fijada a través de la cubierta y se retira con ella.
 
 rule-roof_vent = Ventila de techo
     .item = { $allowed_count ->
@@ -172,8 +172,8 @@ rule-step_flashing = Tapajuntas escalonado
     .item = tapajuntas escalonado nuevo
     .condition = El tapajuntas por reemplazar en la unión con las paredes laterales mide { $required }.
     .basis = { $citation ->
-            [none] Va traslapado con la cubierta e impide que entre agua por esa unión.
-           *[other] Va intercalado entre las hileras de teja asfáltica, y la sección { $citation } del IRC requiere tapajuntas en las paredes laterales.
+            [none] Este tapajuntas va traslapado con la cubierta e impide que entre agua junto a la pared.
+           *[other] Este tapajuntas va intercalado entre las hileras de teja asfáltica, y la sección { $citation } del IRC requiere tapajuntas en las paredes laterales.
         }
 
 rule-counter_flashing = Contratapajuntas en pared frontal
@@ -198,7 +198,7 @@ rule-chimney_cricket = Desviador de chimenea
             [one] chimenea
            *[other] chimeneas
         } de más de 30 pulgadas de ancho.
-    .basis = La sección { $citation } del IRC requiere un desviador en el lado superior de una chimenea de ese ancho.
+    .basis = La sección { $citation } del IRC requiere un desviador en el lado superior de toda chimenea de más de 30 pulgadas de ancho.
 
 rule-kick_out_flashing = Desviador de agua
     .item = { $allowed_count ->
@@ -210,8 +210,8 @@ rule-kick_out_flashing = Desviador de agua
            *[other] puntos
         }.
     .basis = { $citation ->
-            [none] Ahí, el desviador aleja el agua de la pared.
-           *[other] La sección { $citation } del IRC requiere ahí un tapajuntas que aleje el agua de la pared.
+            [none] El desviador aleja el agua de la pared.
+           *[other] La sección { $citation } del IRC requiere un tapajuntas que aleje el agua de la pared.
         }
 
 rule-skylight_flashing = Juego de tapajuntas para tragaluz
@@ -245,7 +245,7 @@ rule-gutter = { $parts ->
            *[gutters] canaletas
         }
     .condition = Los tramos dañados miden { $required }.
-    .basis = Nuestro trabajo los reemplaza con el mismo tamaño y material.
+    .basis = Los tramos nuevos son del mismo tamaño y material.
 
 rule-satellite_dish = Antena satelital, desmontar y reinstalar
     .item = { $allowed_count ->
