@@ -1,5 +1,5 @@
 use sqlx::PgConnection;
-use supplement::{AnalysisInput, find_omissions};
+use supplement::{AnalysisInput, RoofProfile, find_omissions};
 
 use super::inputs::{ClaimDocuments, is_florida_address};
 use crate::claims::{self, Claim, ClaimEvent, ClaimStatus};
@@ -15,26 +15,26 @@ pub async fn analyze_claim(
     claim: &mut Claim,
 ) -> ApiResult<()> {
     let documents = ClaimDocuments::load(transaction, claim).await?;
-    analyze_documents(state, transaction, claim, &documents).await
+    let profile = roof_profiles::load_profile(&mut *transaction, claim.id).await?;
+    analyze_documents(state, transaction, claim, &documents, profile.as_ref()).await
 }
 
-/// Like [`analyze_claim`], for a caller that has loaded the claim's `documents`.
+/// Like [`analyze_claim`], for a caller that has loaded the claim's `documents` and `profile`.
 pub async fn analyze_documents(
     state: &AppState,
     transaction: &mut PgConnection,
     claim: &mut Claim,
     documents: &ClaimDocuments,
+    profile: Option<&RoofProfile>,
 ) -> ApiResult<()> {
     let Some(estimate) = &documents.estimate else {
         return clear_analysis(state, transaction, claim).await;
     };
-    let Some(profile) = roof_profiles::load_profile(&mut *transaction, claim.id).await? else {
-        return Ok(());
-    };
+    let Some(profile) = profile else { return Ok(()) };
 
     let findings = find_omissions(&AnalysisInput {
         estimate,
-        profile: &profile,
+        profile,
         report: documents.report.as_ref(),
         saved_prices: &prices::load_saved_prices(&mut *transaction, claim.user_id).await?,
         state_code: is_florida_address(&claim.address).then_some("FL"),

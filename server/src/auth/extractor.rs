@@ -2,8 +2,6 @@ use actix_web::dev::Payload;
 use actix_web::http::header::AUTHORIZATION;
 use actix_web::{FromRequest, HttpRequest};
 use futures_util::future::LocalBoxFuture;
-use sqlx::PgExecutor;
-use supplement::Language;
 use uuid::Uuid;
 
 use super::queries;
@@ -14,7 +12,6 @@ use crate::token::hash_token;
 /// A handler parameter that requires a session's bearer token.
 pub struct AuthenticatedUser {
     pub id: Uuid,
-    pub language: Language,
     pub token_hash: Vec<u8>,
 }
 
@@ -26,17 +23,15 @@ impl FromRequest for AuthenticatedUser {
         let request = request.clone();
         Box::pin(async move {
             let pool = &get_request_state(&request).pool;
-            authenticate_request(pool, &request).await
+            let token_hash = hash_bearer_token(&request)?;
+            let id = queries::find_session_user_id(pool, &token_hash).await?;
+            Ok(Self { id: id.ok_or(ApiError::Unauthorized)?, token_hash })
         })
     }
 }
 
-pub async fn authenticate_request(
-    executor: impl PgExecutor<'_>,
-    request: &HttpRequest,
-) -> ApiResult<AuthenticatedUser> {
-    let token = get_bearer_token(request).ok_or(ApiError::Unauthorized)?;
-    queries::find_session_user(executor, &hash_token(token)).await?.ok_or(ApiError::Unauthorized)
+pub fn hash_bearer_token(request: &HttpRequest) -> ApiResult<Vec<u8>> {
+    get_bearer_token(request).map(hash_token).ok_or(ApiError::Unauthorized)
 }
 
 fn get_bearer_token(request: &HttpRequest) -> Option<&str> {

@@ -2,8 +2,6 @@ use sqlx::{PgConnection, PgExecutor, Result, query, query_as, query_scalar};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
-use super::AuthenticatedUser;
-
 pub struct SignInCode {
     pub id: i64,
     pub code_hash: Option<Vec<u8>>,
@@ -128,18 +126,13 @@ pub async fn insert_session(
     Ok(())
 }
 
-pub async fn find_session_user(
+pub async fn find_session_user_id(
     executor: impl PgExecutor<'_>,
     token_hash: &[u8],
-) -> Result<Option<AuthenticatedUser>> {
-    query_as!(
-        AuthenticatedUser,
-        "select users.id, language, token_hash
-         from sessions join users on users.id = sessions.user_id where token_hash = $1",
-        token_hash,
-    )
-    .fetch_optional(executor)
-    .await
+) -> Result<Option<Uuid>> {
+    query_scalar!("select user_id from sessions where token_hash = $1", token_hash)
+        .fetch_optional(executor)
+        .await
 }
 
 pub async fn delete_session(executor: impl PgExecutor<'_>, token_hash: &[u8]) -> Result<()> {

@@ -3,12 +3,12 @@ use actix_web::web::Path;
 use actix_web::{FromRequest, HttpRequest};
 use futures_util::future::LocalBoxFuture;
 use serde::Deserialize;
-use sqlx::PgConnection;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
-use super::{Claim, queries};
-use crate::auth::{AuthenticatedUser, authenticate_request};
+use super::Claim;
+use super::queries::{self, ClaimAccess};
+use crate::auth::{AuthenticatedUser, hash_bearer_token};
 use crate::error::{ApiError, ApiResult};
 use crate::http::get_request_state;
 
@@ -21,14 +21,12 @@ pub struct ClaimPath {
 
 /// A handler parameter that requires the user to own the path's claim. Another user's is a 404.
 pub struct OwnedClaim {
-    pub user: AuthenticatedUser,
     /// Read without a lock. A write reads it again with `lock_claim`.
     pub claim: Claim,
 }
 
 /// An [`OwnedClaim`] for which a credit has been spent. Any other is a 402.
 pub struct OpenedClaim {
-    pub user: AuthenticatedUser,
     pub claim: Claim,
 }
 
@@ -39,8 +37,12 @@ impl FromRequest for OwnedClaim {
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         let request = request.clone();
         Box::pin(async move {
-            let mut connection = get_request_state(&request).pool.acquire().await?;
-            load_owned_claim(&mut connection, &request).await
+            if let Some(claim) = find_path_claim(&request, ClaimAccess::Owned).await? {
+                return Ok(Self { claim });
+            }
+            // A 401 takes precedence.
+            AuthenticatedUser::extract(&request).await?;
+            Err(ApiError::NotFound)
         })
     }
 }
@@ -52,25 +54,19 @@ impl FromRequest for OpenedClaim {
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         let request = request.clone();
         Box::pin(async move {
-            let mut connection = get_request_state(&request).pool.acquire().await?;
-            let OwnedClaim { user, claim } = load_owned_claim(&mut connection, &request).await?;
-            if !queries::is_claim_opened(&mut *connection, claim.id).await? {
-                return Err(ApiError::PaymentRequired("claim_not_opened"));
+            if let Some(claim) = find_path_claim(&request, ClaimAccess::Opened).await? {
+                return Ok(Self { claim });
             }
-            Ok(Self { user, claim })
+            // A 401 or a 404 takes precedence.
+            OwnedClaim::extract(&request).await?;
+            Err(ApiError::PaymentRequired("claim_not_opened"))
         })
     }
 }
 
-async fn load_owned_claim(
-    connection: &mut PgConnection,
-    request: &HttpRequest,
-) -> ApiResult<OwnedClaim> {
-    let user = authenticate_request(&mut *connection, request).await?;
-    let path = Path::<ClaimPath>::extract(request).await.map_err(|_| ApiError::NotFound)?;
-    let claim = queries::find_claim(connection, path.claim_id)
-        .await?
-        .filter(|claim| claim.user_id == user.id)
-        .ok_or(ApiError::NotFound)?;
-    Ok(OwnedClaim { user, claim })
+async fn find_path_claim(request: &HttpRequest, access: ClaimAccess) -> ApiResult<Option<Claim>> {
+    let token_hash = hash_bearer_token(request)?;
+    let Ok(path) = Path::<ClaimPath>::extract(request).await else { return Ok(None) };
+    let pool = &get_request_state(request).pool;
+    Ok(queries::find_accessible_claim(pool, &token_hash, path.claim_id, access).await?)
 }

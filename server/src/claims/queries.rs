@@ -4,6 +4,13 @@ use uuid::Uuid;
 
 use super::Claim;
 
+#[derive(PartialEq)]
+pub enum ClaimAccess {
+    Owned,
+    /// Owned, and paid for with a credit.
+    Opened,
+}
+
 pub async fn insert_claim(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
@@ -26,6 +33,27 @@ pub async fn insert_claim(
 
 pub async fn find_claim(executor: impl PgExecutor<'_>, claim_id: Uuid) -> Result<Option<Claim>> {
     query_as!(Claim, "select * from claims where id = $1", claim_id).fetch_optional(executor).await
+}
+
+/// Authenticates and authorizes in one round trip, because nearly every request starts with this.
+pub async fn find_accessible_claim(
+    executor: impl PgExecutor<'_>,
+    token_hash: &[u8],
+    claim_id: Uuid,
+    access: ClaimAccess,
+) -> Result<Option<Claim>> {
+    query_as!(
+        Claim,
+        "select * from claims
+         where id = $2
+           and user_id = (select user_id from sessions where token_hash = $1)
+           and ($3 or exists (select from credit_spends where claim_id = $2))",
+        token_hash,
+        claim_id,
+        access == ClaimAccess::Owned,
+    )
+    .fetch_optional(executor)
+    .await
 }
 
 /// Every change to a claim or its children starts here. Returns `None` for a deleted claim.

@@ -38,8 +38,8 @@ async fn download_counter_pdf(
     opened: OpenedClaim,
     query: Query<PdfQuery>,
 ) -> ApiResult<HttpResponse> {
-    let language = query.language.unwrap_or(opened.user.language);
     let snapshot = load_snapshot(&state, opened.claim.id).await?;
+    let language = query.language.unwrap_or(snapshot.user.language);
     let pdf = render_counter(&state, &snapshot, language).await?;
     Ok(HttpResponse::Ok()
         .content_type(FileType::Pdf.mime())

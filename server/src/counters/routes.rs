@@ -33,7 +33,7 @@ struct LinePath {
 #[utoipa::path(tag = "counters", params(ClaimPath), responses((status = OK, body = Claim)))]
 #[post("/claims/{claim_id}/open")]
 async fn open_claim(state: Data<AppState>, owned: OwnedClaim) -> ApiResult<Json<Claim>> {
-    opening::open_claim(&state, owned.user.id, owned.claim.id).await?;
+    opening::open_claim(&state, owned.claim.user_id, owned.claim.id).await?;
     Ok(Json(claims::find_claim(&state.pool, owned.claim.id).await?.ok_or(ApiError::NotFound)?))
 }
 

@@ -3,7 +3,7 @@ use supplement::{Finding, LineKind};
 use uuid::Uuid;
 
 use super::input::{CounterLineInput, apply_input};
-use super::model::{Counter, CounterLine, calculate_totals};
+use super::model::{Counter, CounterLine, CounterTotals, calculate_totals};
 use super::queries;
 use super::stored_line::StoredLine;
 use crate::claims::{self, Claim};
@@ -17,16 +17,18 @@ pub async fn list_lines(
     connection: &mut PgConnection,
     claim_id: Uuid,
 ) -> sqlx::Result<Vec<CounterLine>> {
-    let stored_lines = queries::list_stored_lines(connection, claim_id).await?;
+    Ok(load_counter(connection, claim_id).await?.lines)
+}
+
+pub async fn load_counter(connection: &mut PgConnection, claim_id: Uuid) -> sqlx::Result<Counter> {
+    Ok(build_counter(&queries::list_stored_lines(connection, claim_id).await?))
+}
+
+fn build_counter(stored_lines: &[StoredLine]) -> Counter {
     let listed_lines = stored_lines.iter().filter(|line| line.is_listed());
     let mut lines: Vec<_> = listed_lines.map(StoredLine::to_counter_line).collect();
     lines.sort_by_key(|line| (line.rule.is_none(), line.kind != LineKind::Missing, line.rule));
-    Ok(lines)
-}
-
-pub async fn load_counter(connection: &mut PgConnection, claim_id: Uuid) -> ApiResult<Counter> {
-    let lines = list_lines(connection, claim_id).await?;
-    Ok(Counter { totals: calculate_totals(&lines), lines })
+    Counter { totals: calculate_totals(&lines), lines }
 }
 
 /// Merges an analysis into the lines of `claim`, which `transaction` has locked.
@@ -35,20 +37,22 @@ pub async fn store_findings(
     claim: &mut Claim,
     mut findings: Vec<Finding>,
 ) -> ApiResult<()> {
-    for stored_line in queries::list_stored_lines(&mut *transaction, claim.id).await? {
-        let Some(old_finding) = &stored_line.finding else { continue };
+    let mut lines = queries::list_stored_lines(&mut *transaction, claim.id).await?;
+    for line in &mut lines {
+        let Some(old_finding) = &line.finding else { continue };
         let index = findings.iter().position(|finding| finding.key == old_finding.key);
-        let mut line = stored_line.clone();
+        let old_line = line.clone();
         line.replace_finding(index.map(|index| findings.remove(index)));
-        if line != stored_line {
-            queries::upsert_line(&mut *transaction, claim.id, &line).await?;
+        if *line != old_line {
+            queries::upsert_line(&mut *transaction, claim.id, line).await?;
         }
     }
     for finding in findings {
-        queries::upsert_line(&mut *transaction, claim.id, &StoredLine::new(Some(finding))).await?;
+        let line = StoredLine::new(Some(finding));
+        queries::upsert_line(&mut *transaction, claim.id, &line).await?;
+        lines.push(line);
     }
-    update_claim_totals(transaction, claim).await?;
-    Ok(())
+    Ok(store_totals(transaction, claim, build_counter(&lines).totals).await?)
 }
 
 pub async fn add_line(
@@ -139,8 +143,16 @@ pub async fn update_claim_totals(
     claim: &mut Claim,
 ) -> ApiResult<Counter> {
     let counter = load_counter(transaction, claim.id).await?;
-    claim.finding_count = counter.totals.included_count;
-    claim.recoverable_total = counter.totals.recoverable_total;
-    queries::update_claim_totals(transaction, claim).await?;
+    store_totals(transaction, claim, counter.totals).await?;
     Ok(counter)
+}
+
+async fn store_totals(
+    transaction: &mut PgConnection,
+    claim: &mut Claim,
+    totals: CounterTotals,
+) -> sqlx::Result<()> {
+    claim.finding_count = totals.included_count;
+    claim.recoverable_total = totals.recoverable_total;
+    queries::update_claim_totals(transaction, claim).await
 }

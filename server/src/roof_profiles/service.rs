@@ -48,7 +48,9 @@ pub async fn update_profile(
     let answers = parse_answers(&answers)?;
     queries::upsert_answers(&mut *transaction, claim_id, &answers, state.clock.now()).await?;
     let documents = ClaimDocuments::load(&mut transaction, &claim).await?;
-    analysis::analyze_documents(state, &mut transaction, &mut claim, &documents).await?;
+    let profile = answers.to_profile()?;
+    analysis::analyze_documents(state, &mut transaction, &mut claim, &documents, Some(&profile))
+        .await?;
     transaction.commit().await?;
     build_saved_profile(answers, &documents)
 }

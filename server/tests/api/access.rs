@@ -115,6 +115,19 @@ async fn every_private_route_refuses_a_missing_token(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn every_route_with_an_id_refuses_a_revoked_token(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let ids = create_id_sets(&app).await.remove(0);
+    app.client.delete("/auth/session").await.expect_success();
+
+    for operation in list_operations().iter().filter(|operation| operation.path.contains("_id}")) {
+        let response = operation.send_request(&app.client, &ids).await;
+
+        assert_eq!(response.status, 401, "{} {}", operation.method, operation.path);
+    }
+}
+
+#[sqlx::test]
 async fn every_route_returns_404_for_the_ids_of_another_user(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let other_client = app.create_other_client().await;

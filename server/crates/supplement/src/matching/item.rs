@@ -2,7 +2,7 @@
 
 use std::sync::LazyLock;
 
-use regex::Regex;
+use regex::{Regex, RegexSet};
 
 use super::compile_pattern;
 
@@ -110,8 +110,9 @@ const PATTERNS: &[(Option<Item>, &str)] = &[
     (Some(ValleyMembrane), r"valley"),
 ];
 
-static COMPILED_PATTERNS: LazyLock<Vec<(Option<Item>, Regex)>> = LazyLock::new(|| {
-    PATTERNS.iter().map(|(item, pattern)| (*item, compile_pattern(pattern))).collect()
+static PATTERN_SET: LazyLock<RegexSet> = LazyLock::new(|| {
+    RegexSet::new(PATTERNS.iter().map(|(_, pattern)| pattern))
+        .expect("PATTERNS must be valid regular expressions")
 });
 
 /// What a line includes or leaves out, such as `w/out felt`, does not name its item.
@@ -121,5 +122,6 @@ static INCLUSION_CLAUSE: LazyLock<Regex> =
 pub fn classify_description(description: &str) -> Option<Item> {
     let description = description.to_lowercase();
     let subject = INCLUSION_CLAUSE.replace(&description, "");
-    COMPILED_PATTERNS.iter().find(|(_, pattern)| pattern.is_match(&subject))?.0
+    let first_index = PATTERN_SET.matches(&subject).into_iter().next()?;
+    PATTERNS[first_index].0
 }
