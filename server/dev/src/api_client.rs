@@ -65,9 +65,13 @@ impl ApiClient {
     }
 
     pub async fn upload_file(&self, name: &str, content: Vec<u8>) -> ApiResponse {
-        let form = Form::new().part("file", Part::bytes(content).file_name(name.to_owned()));
+        let form = build_file_form(name, content);
         send_request(self.build_request(Method::POST, "/files").multipart(form)).await
     }
+}
+
+pub fn build_file_form(name: &str, content: Vec<u8>) -> Form {
+    Form::new().part("file", Part::bytes(content).file_name(name.to_owned()))
 }
 
 pub async fn send_request(request: RequestBuilder) -> ApiResponse {

@@ -82,6 +82,17 @@ pub fn build_roof_answers() -> Value {
     })
 }
 
+/// A counter line worth $170.00.
+pub fn build_manual_line() -> Value {
+    json!({
+        "description": { "en": "Gable cornice return" },
+        "justification": { "en": "The estimate lists no cornice returns. The roof has two." },
+        "quantity": "2",
+        "unit": "EA",
+        "unit_price": "85",
+    })
+}
+
 pub async fn wait_until<F: Future<Output = bool>>(check_condition: impl Fn() -> F) {
     let polling = async {
         while !check_condition().await {

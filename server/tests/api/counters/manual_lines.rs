@@ -1,7 +1,8 @@
+use eavemark_dev::claim_client::build_manual_line;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{build_manual_line, format_line_path, get_last_line};
+use super::{format_line_path, get_last_line};
 use crate::test_app::TestApp;
 
 #[sqlx::test]

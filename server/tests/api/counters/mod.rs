@@ -4,7 +4,8 @@ mod opening;
 mod reanalysis;
 
 use eavemark_dev::api_client::ApiResponse;
-use serde_json::{Value, json};
+use eavemark_dev::claim_client::build_manual_line;
+use serde_json::Value;
 
 use crate::test_app::TestApp;
 
@@ -56,16 +57,6 @@ impl TestApp {
         let path = format_line_path(claim_id, &self.get_counter_line(claim_id, finding_key).await);
         self.client.post(&format!("{path}/reset"), Value::Null).await.expect_success();
     }
-}
-
-fn build_manual_line() -> Value {
-    json!({
-        "description": { "en": "Gable cornice return" },
-        "justification": { "en": "The estimate lists no cornice returns. The roof has two." },
-        "quantity": "2",
-        "unit": "EA",
-        "unit_price": "85",
-    })
 }
 
 fn format_line_path(claim_id: &str, line: &Value) -> String {

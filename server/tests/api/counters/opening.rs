@@ -1,3 +1,4 @@
+use eavemark_dev::claim_client::build_manual_line;
 use eavemark_server::openapi::build_openapi_document;
 use futures_util::future::join_all;
 use serde_json::json;
@@ -138,7 +139,7 @@ async fn counter_requires_an_opened_claim(pool: PgPool) {
     let claim_id = app.create_analyzed_claim().await;
 
     let read_response = app.client.get(&format!("/claims/{claim_id}/counter")).await;
-    let write_response = app.post_counter_line(&claim_id, super::build_manual_line()).await;
+    let write_response = app.post_counter_line(&claim_id, build_manual_line()).await;
 
     read_response.assert_error(402, "claim_not_opened");
     write_response.assert_error(402, "claim_not_opened");
