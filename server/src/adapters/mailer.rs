@@ -15,7 +15,7 @@ pub enum MailError {
 #[async_trait]
 pub trait Mailer: Send + Sync {
     /// Returns once the mail server has accepted `message`.
-    async fn send(&self, message: Message) -> Result<(), MailError>;
+    async fn send_message(&self, message: Message) -> Result<(), MailError>;
 }
 
 pub struct SmtpMailer {
@@ -32,7 +32,7 @@ impl SmtpMailer {
 
 #[async_trait]
 impl Mailer for SmtpMailer {
-    async fn send(&self, message: Message) -> Result<(), MailError> {
+    async fn send_message(&self, message: Message) -> Result<(), MailError> {
         match self.transport.send(message).await {
             Ok(_) => Ok(()),
             Err(error) if error.is_permanent() => Err(MailError::Refused(error.to_string())),

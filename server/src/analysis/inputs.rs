@@ -17,13 +17,14 @@ pub struct ClaimDocuments {
     pub report: Option<MeasurementReport>,
 }
 
-impl ClaimDocuments {
-    pub async fn load(connection: &mut PgConnection, claim: &Claim) -> ApiResult<Self> {
-        Ok(Self {
-            estimate: documents::load_baseline(connection, claim.baseline_document_id).await?,
-            report: documents::find_latest_report(connection, claim.id).await?,
-        })
-    }
+pub async fn load_claim_documents(
+    connection: &mut PgConnection,
+    claim: &Claim,
+) -> ApiResult<ClaimDocuments> {
+    Ok(ClaimDocuments {
+        estimate: documents::load_baseline(connection, claim.baseline_document_id).await?,
+        report: documents::find_latest_report(connection, claim.id).await?,
+    })
 }
 
 /// Florida is the only state whose rules differ. `address` can be typed by hand, in any format.

@@ -7,6 +7,6 @@ mod routes;
 mod service;
 
 pub use findings::{AnalysisBlocker, find_blocker};
-pub use inputs::ClaimDocuments;
+pub use inputs::{ClaimDocuments, load_claim_documents};
 pub use routes::configure;
 pub use service::{analyze_claim, analyze_documents};

@@ -1,7 +1,7 @@
 use sqlx::PgConnection;
 use supplement::{AnalysisInput, RoofProfile, find_omissions};
 
-use super::inputs::{ClaimDocuments, is_florida_address};
+use super::inputs::{ClaimDocuments, is_florida_address, load_claim_documents};
 use crate::claims::{self, Claim, ClaimEvent, ClaimStatus};
 use crate::error::ApiResult;
 use crate::state::AppState;
@@ -14,7 +14,7 @@ pub async fn analyze_claim(
     transaction: &mut PgConnection,
     claim: &mut Claim,
 ) -> ApiResult<()> {
-    let documents = ClaimDocuments::load(transaction, claim).await?;
+    let documents = load_claim_documents(transaction, claim).await?;
     let profile = roof_profiles::load_profile(&mut *transaction, claim.id).await?;
     analyze_documents(state, transaction, claim, &documents, profile.as_ref()).await
 }

@@ -41,6 +41,6 @@ impl SendSignInCode {
         let arguments = [("code", code.into()), ("minutes", CODE_LIFETIME.whole_minutes().into())];
         let message =
             build_notice(&state.config, email.parse()?, self.language, "sign-in-mail", &arguments)?;
-        Ok(state.mailer.send(message).await?)
+        Ok(state.mailer.send_message(message).await?)
     }
 }

@@ -38,7 +38,7 @@ impl SendLinkEmail {
                 .await?;
         let Some(invitation) = invitation else { return Ok(()) };
         let message = invitation.build_email(&state.config, recipient.parse()?)?;
-        match state.mailer.send(message).await {
+        match state.mailer.send_message(message).await {
             // The queue keeps a job whose last attempt failed, and this one holds a homeowner's address.
             Err(error) if is_last_attempt || matches!(error, MailError::Refused(_)) => {
                 tracing::warn!(%link_id, %error, "client link email was not sent");

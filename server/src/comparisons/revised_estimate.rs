@@ -78,8 +78,8 @@ fn is_of_other_claim(estimate: &Estimate, baseline: &Estimate) -> bool {
 
 /// Ignores case and punctuation. A missing value differs from nothing.
 fn are_different(first: Option<&str>, second: Option<&str>) -> bool {
-    let normalize = |text: &str| {
+    let normalize_text = |text: &str| {
         text.to_lowercase().replace(|character: char| !character.is_alphanumeric(), "")
     };
-    first.zip(second).is_some_and(|(first, second)| normalize(first) != normalize(second))
+    first.zip(second).is_some_and(|(first, second)| normalize_text(first) != normalize_text(second))
 }

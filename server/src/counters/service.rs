@@ -60,7 +60,7 @@ pub async fn add_line(
     claim_id: Uuid,
     input: CounterLineInput,
 ) -> ApiResult<Counter> {
-    let counter = LockedCounter::lock(pool, claim_id).await?;
+    let counter = LockedCounter::begin_transaction(pool, claim_id).await?;
     if counter.lines.iter().filter(|line| line.finding.is_none()).count() >= MAX_MANUAL_LINE_COUNT {
         return Err(ApiError::Conflict("too_many_manual_lines"));
     }
@@ -75,7 +75,7 @@ pub async fn update_line(
     line_id: Uuid,
     input: CounterLineInput,
 ) -> ApiResult<Counter> {
-    let mut counter = LockedCounter::lock(pool, claim_id).await?;
+    let mut counter = LockedCounter::begin_transaction(pool, claim_id).await?;
     let mut line = counter.find_line(line_id)?;
     let should_save_price = input.save_price;
     apply_input(&mut line, input)?;
@@ -89,7 +89,7 @@ pub async fn update_line(
 }
 
 pub async fn reset_line(pool: &PgPool, claim_id: Uuid, line_id: Uuid) -> ApiResult<Counter> {
-    let counter = LockedCounter::lock(pool, claim_id).await?;
+    let counter = LockedCounter::begin_transaction(pool, claim_id).await?;
     let mut line = counter.find_line(line_id)?;
     if line.finding.is_none() {
         return Err(ApiError::Conflict("line_not_resettable"));
@@ -99,12 +99,12 @@ pub async fn reset_line(pool: &PgPool, claim_id: Uuid, line_id: Uuid) -> ApiResu
 }
 
 pub async fn delete_line(pool: &PgPool, claim_id: Uuid, line_id: Uuid) -> ApiResult<Counter> {
-    let mut counter = LockedCounter::lock(pool, claim_id).await?;
+    let mut counter = LockedCounter::begin_transaction(pool, claim_id).await?;
     if counter.find_line(line_id)?.finding.is_some() {
         return Err(ApiError::Conflict("line_not_manual"));
     }
     queries::delete_line(&mut *counter.transaction, line_id).await?;
-    counter.commit().await
+    counter.commit_changes().await
 }
 
 /// A transaction that holds a claim's lock, and updates the claim's totals when it commits.
@@ -115,7 +115,7 @@ struct LockedCounter {
 }
 
 impl LockedCounter {
-    async fn lock(pool: &PgPool, claim_id: Uuid) -> ApiResult<Self> {
+    async fn begin_transaction(pool: &PgPool, claim_id: Uuid) -> ApiResult<Self> {
         let (mut transaction, claim) = claims::begin_claim_transaction(pool, claim_id).await?;
         let lines = queries::list_stored_lines(&mut *transaction, claim_id).await?;
         Ok(Self { transaction, claim, lines })
@@ -128,10 +128,10 @@ impl LockedCounter {
 
     async fn commit_line(mut self, line: &StoredLine) -> ApiResult<Counter> {
         queries::upsert_line(&mut *self.transaction, self.claim.id, line).await?;
-        self.commit().await
+        self.commit_changes().await
     }
 
-    async fn commit(mut self) -> ApiResult<Counter> {
+    async fn commit_changes(mut self) -> ApiResult<Counter> {
         let counter = update_claim_totals(&mut self.transaction, &mut self.claim).await?;
         self.transaction.commit().await?;
         Ok(counter)

@@ -33,7 +33,7 @@ impl TaskHandler for MailFollowup {
             return Ok(());
         };
         let message = self.build_message(state, &claim).await?;
-        match state.mailer.send(message).await {
+        match state.mailer.send_message(message).await {
             Err(error @ MailError::Unavailable(_)) if !is_last_attempt(&context) => {
                 Err(error.into())
             }

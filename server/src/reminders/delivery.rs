@@ -51,7 +51,7 @@ impl DeliverReminder {
         if !push_to_devices(state, user.id, &message).await? {
             let notice =
                 build_notice(&state.config, user.email.parse()?, user.language, &key, &arguments)?;
-            state.mailer.send(notice).await?;
+            state.mailer.send_message(notice).await?;
         }
         Ok(())
     }

@@ -118,5 +118,5 @@ async fn send_mail(state: &AppState, revision: Revision) -> anyhow::Result<()> {
         .message_id(revision.message_id)
         .subject(subject)
         .multipart(MultiPart::mixed().singlepart(SinglePart::plain(body)).singlepart(attachment))?;
-    Ok(state.mailer.send(message).await?)
+    Ok(state.mailer.send_message(message).await?)
 }

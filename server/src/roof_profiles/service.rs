@@ -16,7 +16,7 @@ pub async fn get_saved_profile(
     claim: &Claim,
 ) -> ApiResult<SavedRoofProfile> {
     let answers = queries::find_answers(&mut *connection, claim.id).await?.unwrap_or_default();
-    build_saved_profile(answers, &ClaimDocuments::load(connection, claim).await?)
+    build_saved_profile(answers, &analysis::load_claim_documents(connection, claim).await?)
 }
 
 fn build_saved_profile(
@@ -47,7 +47,7 @@ pub async fn update_profile(
     answers.0.extend(changes.0);
     let answers = parse_answers(&answers)?;
     queries::upsert_answers(&mut *transaction, claim_id, &answers, state.clock.now()).await?;
-    let documents = ClaimDocuments::load(&mut transaction, &claim).await?;
+    let documents = analysis::load_claim_documents(&mut transaction, &claim).await?;
     let profile = answers.to_profile()?;
     analysis::analyze_documents(state, &mut transaction, &mut claim, &documents, Some(&profile))
         .await?;
@@ -60,7 +60,8 @@ pub async fn build_prefill(
     claim: &Claim,
     selection: &RoofSelection,
 ) -> ApiResult<Prefill> {
-    let ClaimDocuments { estimate, report } = ClaimDocuments::load(connection, claim).await?;
+    let ClaimDocuments { estimate, report } =
+        analysis::load_claim_documents(connection, claim).await?;
     Ok(prefill_profile(estimate.as_ref(), report.as_ref(), selection))
 }
 

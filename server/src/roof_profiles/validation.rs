@@ -19,7 +19,7 @@ pub fn parse_answers(answers: &RoofAnswers) -> ApiResult<RoofAnswers> {
         }
     }
     let profile = answers.to_profile()?;
-    profile.validate().map_err(convert_profile_error)?;
+    profile.validate_answers().map_err(convert_profile_error)?;
     let mut canonical_answers = RoofAnswers::from_profile(&profile)?;
     canonical_answers.0.retain(|field, _| answers.0.contains_key(field));
     Ok(canonical_answers)

@@ -19,7 +19,7 @@ struct Operation {
 
 impl Operation {
     /// `ids` maps the names of path parameters to their values.
-    async fn send(&self, client: &ApiClient, ids: &Value) -> ApiResponse {
+    async fn send_request(&self, client: &ApiClient, ids: &Value) -> ApiResponse {
         let segments = self.path.split('/').map(|segment| match segment.strip_prefix('{') {
             Some("shot}") => "valley".to_owned(),
             Some("price_key}") => "drip_edge".to_owned(),
@@ -108,7 +108,7 @@ async fn every_private_route_refuses_a_missing_token(pool: PgPool) {
     let app = TestApp::new(pool).await;
 
     for operation in list_operations().iter().filter(|operation| !operation.is_public) {
-        let response = operation.send(&app.anonymous_client, &Value::Null).await;
+        let response = operation.send_request(&app.anonymous_client, &Value::Null).await;
 
         assert_eq!(response.status, 401, "{} {}", operation.method, operation.path);
     }
@@ -136,7 +136,7 @@ async fn every_route_returns_404_for_the_ids_of_another_user(pool: PgPool) {
         for operation in
             list_operations().iter().filter(|operation| operation.path.contains("_id}"))
         {
-            let response = operation.send(&other_client, &ids).await;
+            let response = operation.send_request(&other_client, &ids).await;
 
             assert_eq!(response.status, 404, "{} {}", operation.method, operation.path);
         }
@@ -154,7 +154,7 @@ async fn every_nested_route_returns_404_for_the_child_of_another_claim(pool: PgP
         for operation in
             list_operations().iter().filter(|operation| operation.path.matches("_id}").count() > 1)
         {
-            let response = operation.send(&app.client, &ids).await;
+            let response = operation.send_request(&app.client, &ids).await;
 
             assert_eq!(response.status, 404, "{} {}", operation.method, operation.path);
         }
@@ -180,7 +180,7 @@ async fn no_route_returns_counter_text_before_opening(pool: PgPool) {
     ];
 
     for operation in list_operations() {
-        let response = operation.send(&app.client, &ids).await;
+        let response = operation.send_request(&app.client, &ids).await;
 
         let text = String::from_utf8_lossy(&response.content);
         let leaked_value = paid_values.iter().find(|value| text.contains(value.as_str().unwrap()));

@@ -28,7 +28,7 @@ struct TestNotifier {
 
 impl TestNotifier {
     /// The mock answers every request with `status` and `reason`.
-    async fn start(status: u16, reason: &'static str) -> Self {
+    async fn start_server(status: u16, reason: &'static str) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let key = generate_key();
         let clock = Arc::new(AdjustableClock::default());
@@ -106,13 +106,13 @@ async fn serve_connection(
 }
 
 async fn send_refused_push(status: u16, reason: &'static str) -> PushError {
-    let notifier = TestNotifier::start(status, reason).await;
+    let notifier = TestNotifier::start_server(status, reason).await;
     notifier.send_push(PushEnvironment::Production).await.unwrap_err()
 }
 
 #[tokio::test]
 async fn request_follows_the_apns_contract() {
-    let request = TestNotifier::start(200, "").await.capture_request().await;
+    let request = TestNotifier::start_server(200, "").await.capture_request().await;
 
     assert_eq!(request.method(), "POST");
     assert_eq!(request.uri().path(), "/production/3/device/a1b2");
@@ -125,7 +125,7 @@ async fn request_follows_the_apns_contract() {
 
 #[tokio::test]
 async fn sandbox_device_is_reached_through_the_sandbox_host() {
-    let mut notifier = TestNotifier::start(200, "").await;
+    let mut notifier = TestNotifier::start_server(200, "").await;
 
     notifier.send_push(PushEnvironment::Sandbox).await.unwrap();
 
@@ -134,7 +134,7 @@ async fn sandbox_device_is_reached_through_the_sandbox_host() {
 
 #[tokio::test]
 async fn provider_token_is_signed_with_the_team_key() {
-    let mut notifier = TestNotifier::start(200, "").await;
+    let mut notifier = TestNotifier::start_server(200, "").await;
 
     let token = notifier.capture_provider_token().await;
 
@@ -148,7 +148,7 @@ async fn provider_token_is_signed_with_the_team_key() {
 
 #[tokio::test]
 async fn provider_token_is_renewed_between_20_and_60_minutes() {
-    let mut notifier = TestNotifier::start(200, "").await;
+    let mut notifier = TestNotifier::start_server(200, "").await;
     let first_token = notifier.capture_provider_token().await;
 
     notifier.clock.advance_by(Duration::minutes(20));
@@ -160,7 +160,7 @@ async fn provider_token_is_renewed_between_20_and_60_minutes() {
 
 #[tokio::test]
 async fn provider_token_refused_as_expired_is_renewed() {
-    let mut notifier = TestNotifier::start(403, "ExpiredProviderToken").await;
+    let mut notifier = TestNotifier::start_server(403, "ExpiredProviderToken").await;
 
     let refused_token = notifier.capture_provider_token().await;
 

@@ -156,11 +156,12 @@ impl Comparison<'_> {
     }
 
     fn match_shingle_grade(&self, line: &SentLine) -> Option<Grant> {
-        let measure = |scope: &Scope| {
+        let measure_quantity = |scope: &Scope| {
             let lines = scope.select_covering_lines(Covering::Architectural);
             Some(lines.measure_allowance(Work::Installation, Unit::Sq)?.quantity)
         };
-        let Some(increase) = keep_positive(measure(&self.revised)? - measure(&self.baseline)?)
+        let Some(increase) =
+            keep_positive(measure_quantity(&self.revised)? - measure_quantity(&self.baseline)?)
         else {
             return Some(Grant::new(line, Decimal::ZERO, line.unit_price));
         };
@@ -193,8 +194,9 @@ impl Comparison<'_> {
     }
 
     fn measure_increase(&self, items: &[Item], work: Work, unit: Unit) -> Option<Decimal> {
-        let measure = |scope: &Scope| Some(scope.measure_items(items, work, unit)?.quantity);
-        Some(measure(&self.revised)? - measure(&self.baseline)?)
+        let measure_quantity =
+            |scope: &Scope| Some(scope.measure_items(items, work, unit)?.quantity);
+        Some(measure_quantity(&self.revised)? - measure_quantity(&self.baseline)?)
     }
 
     /// Returns the price of the rule's item that grew most.
@@ -216,13 +218,13 @@ impl Comparison<'_> {
 fn classify_manual_line(description: &str) -> Option<(Rule, Option<Work>)> {
     let item = classify_description(description)?;
     let description = description.to_lowercase();
-    let mentions = |phrases: &[&str]| contains_any(&description, phrases);
-    let work = if item == Item::Debris || mentions(&["r&r", "replace"]) {
+    let contains_phrase = |phrases: &[&str]| contains_any(&description, phrases);
+    let work = if item == Item::Debris || contains_phrase(&["r&r", "replace"]) {
         None
-    } else if mentions(&["reset"]) {
+    } else if contains_phrase(&["reset"]) {
         Some(Work::Reset)
     } else {
-        match (mentions(&["remov", "tear"]), mentions(&["install"])) {
+        match (contains_phrase(&["remov", "tear"]), contains_phrase(&["install"])) {
             (true, false) => Some(Work::Removal),
             (false, true) => Some(Work::Installation),
             _ => None,

@@ -133,8 +133,8 @@ impl Sources {
 }
 
 fn read_lines(scope: &Scope, sources: &mut Sources) -> RoofProfile {
-    let measure = |rule| keep_positive(scope.measure_allowance(rule)?.quantity);
-    let count = |rule| measure(rule)?.to_i32();
+    let measure_quantity = |rule| keep_positive(scope.measure_allowance(rule)?.quantity);
+    let count_items = |rule| measure_quantity(rule)?.to_i32();
     let measure_length =
         |item| keep_positive(scope.measure_items(&[item], Work::Installation, Unit::Lf)?.quantity);
     let has_item = |item| !scope.select_lines(&[item]).is_empty();
@@ -143,23 +143,24 @@ fn read_lines(scope: &Scope, sources: &mut Sources) -> RoofProfile {
         pitch_rise: sources.record_source(PitchRise, infer_pitch(scope)),
         stories: sources
             .record_source(Stories, has_item(Item::HighRoofCharge).then_some(HIGH_ROOF_STORIES)),
-        squares: sources.record_source(Squares, measure(Rule::TearOff)),
-        vents: sources.record_source(Vents, count(Rule::RoofVent)),
-        flashing_lf: sources.record_source(FlashingLf, measure(Rule::StepFlashing)),
-        valley_lf: sources.record_source(ValleyLf, measure(Rule::ValleyLining)),
+        squares: sources.record_source(Squares, measure_quantity(Rule::TearOff)),
+        vents: sources.record_source(Vents, count_items(Rule::RoofVent)),
+        flashing_lf: sources.record_source(FlashingLf, measure_quantity(Rule::StepFlashing)),
+        valley_lf: sources.record_source(ValleyLf, measure_quantity(Rule::ValleyLining)),
         gutters_lf: sources.record_source(GuttersLf, measure_length(Item::Gutter)),
-        drip_edge_lf: sources.record_source(DripEdgeLf, measure(Rule::DripEdge)),
+        drip_edge_lf: sources.record_source(DripEdgeLf, measure_quantity(Rule::DripEdge)),
         permit_required: sources
             .record_source(PermitRequired, has_item(Item::Permit).then_some(true)),
-        ridge_vent_lf: sources.record_source(RidgeVentLf, measure(Rule::RidgeVent)),
-        pipe_jack_count: sources.record_source(PipeJackCount, count(Rule::PipeJack)),
+        ridge_vent_lf: sources.record_source(RidgeVentLf, measure_quantity(Rule::RidgeVent)),
+        pipe_jack_count: sources.record_source(PipeJackCount, count_items(Rule::PipeJack)),
         headwall_lf: sources.record_source(HeadwallLf, measure_length(Item::CounterFlashing)),
-        chimney_count: sources.record_source(ChimneyCount, count(Rule::ChimneyFlashing)),
-        kick_out_count: sources.record_source(KickOutCount, count(Rule::KickOutFlashing)),
-        skylight_count: sources.record_source(SkylightCount, count(Rule::SkylightFlashing)),
+        chimney_count: sources.record_source(ChimneyCount, count_items(Rule::ChimneyFlashing)),
+        kick_out_count: sources.record_source(KickOutCount, count_items(Rule::KickOutFlashing)),
+        skylight_count: sources.record_source(SkylightCount, count_items(Rule::SkylightFlashing)),
         downspout_lf: sources.record_source(DownspoutLf, measure_length(Item::Downspout)),
-        satellite_dish_count: sources.record_source(SatelliteDishCount, count(Rule::SatelliteDish)),
-        solar_panel_count: sources.record_source(SolarPanelCount, count(Rule::SolarPanel)),
+        satellite_dish_count: sources
+            .record_source(SatelliteDishCount, count_items(Rule::SatelliteDish)),
+        solar_panel_count: sources.record_source(SolarPanelCount, count_items(Rule::SolarPanel)),
         ..RoofProfile::default()
     }
 }

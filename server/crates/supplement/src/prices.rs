@@ -158,7 +158,11 @@ pub(crate) struct Price {
 
 impl Price {
     /// Selects the carrier's price, then the saved price, then the default.
-    pub fn resolve(key: PriceKey, carrier_price: Option<Decimal>, saved: &SavedPrices) -> Self {
+    pub fn select_price(
+        key: PriceKey,
+        carrier_price: Option<Decimal>,
+        saved: &SavedPrices,
+    ) -> Self {
         let (amount, source) = match (carrier_price, saved.get(&key)) {
             (Some(amount), _) => (amount, PriceSource::Estimate),
             (None, Some(amount)) => (*amount, PriceSource::Saved),

@@ -41,7 +41,7 @@ const COUNT_LIMITS: Limits = (dec!(0), dec!(200));
 
 impl RoofProfile {
     /// Returns the first error: a required answer, then a range, then an inconsistency.
-    pub fn validate(&self) -> Result<(), ProfileError> {
+    pub fn validate_answers(&self) -> Result<(), ProfileError> {
         self.validate_required_answers()?;
         self.validate_ranges()?;
         self.validate_consistency()

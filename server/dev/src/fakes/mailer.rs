@@ -38,7 +38,7 @@ impl RecordingMailer {
 
 #[async_trait]
 impl Mailer for RecordingMailer {
-    async fn send(&self, message: Message) -> Result<(), MailError> {
+    async fn send_message(&self, message: Message) -> Result<(), MailError> {
         if let Some(failure) = self.failure.lock().await.clone() {
             return Err(failure);
         }

@@ -15,7 +15,7 @@ pub async fn submit_transaction(app: &TestApp, signed_transaction: &str) -> ApiR
 
 #[sqlx::test]
 async fn credits_come_from_the_verified_product_and_quantity(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     store.set_field("productId", "credits_1");
     store.set_field("quantity", 2);
 
@@ -26,7 +26,7 @@ async fn credits_come_from_the_verified_product_and_quantity(pool: PgPool) {
 
 #[sqlx::test]
 async fn price_in_thousandths_is_stored_in_cents(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
 
     let purchase = submit_transaction(&app, &store.sign_transaction()).await.body;
 
@@ -35,7 +35,7 @@ async fn price_in_thousandths_is_stored_in_cents(pool: PgPool) {
 
 #[sqlx::test]
 async fn transaction_signed_twice_credits_once(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
 
     for _ in 0..2 {
         submit_transaction(&app, &store.sign_transaction()).await.expect_success();
@@ -46,7 +46,7 @@ async fn transaction_signed_twice_credits_once(pool: PgPool) {
 
 #[sqlx::test]
 async fn sandbox_purchase_is_granted_and_flagged(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool.clone()).await;
+    let (app, store) = AppStoreMock::start_server(pool.clone()).await;
     store.set_field("environment", "Sandbox");
 
     submit_transaction(&app, &store.sign_transaction()).await;
@@ -57,11 +57,12 @@ async fn sandbox_purchase_is_granted_and_flagged(pool: PgPool) {
 
 #[sqlx::test]
 async fn transaction_signed_under_another_root_is_refused(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
 
     for environment in ["Production", "Sandbox", "Xcode", "LocalTesting"] {
         store.set_field("environment", environment);
-        let forgery = AppleSigner::generate().sign_payload(&store.transaction.lock().unwrap());
+        let forgery =
+            AppleSigner::generate_chain().sign_payload(&store.transaction.lock().unwrap());
 
         submit_transaction(&app, &forgery).await.assert_error(400, "receipt_invalid");
     }
@@ -69,7 +70,7 @@ async fn transaction_signed_under_another_root_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn transaction_of_another_app_is_refused(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     store.set_field("bundleId", "com.example.other");
 
     submit_transaction(&app, &store.sign_transaction()).await.assert_error(400, "receipt_invalid");
@@ -77,7 +78,7 @@ async fn transaction_of_another_app_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn transaction_of_another_account_is_refused(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     store.set_field("appAccountToken", Uuid::new_v4().to_string());
 
     let response = submit_transaction(&app, &store.sign_transaction()).await;
@@ -87,7 +88,7 @@ async fn transaction_of_another_account_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn transaction_unknown_to_the_store_is_refused(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     let signed_transaction = store.sign_transaction();
     store.set_field("transactionId", "2000000002");
 
@@ -96,7 +97,7 @@ async fn transaction_unknown_to_the_store_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn receipt_signed_before_its_refund_adds_nothing(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     let signed_transaction = store.sign_transaction();
     store.set_field("revocationDate", get_time_ms());
 
@@ -108,7 +109,7 @@ async fn receipt_signed_before_its_refund_adds_nothing(pool: PgPool) {
 
 #[sqlx::test]
 async fn configuration_and_transient_errors_leave_the_purchase_pending(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     let failures = [
         (401, "Unauthenticated"),
         (404, r#"{"errorCode":4040002}"#),

@@ -33,7 +33,7 @@ async fn get_refund_counts(app: &TestApp) -> (i32, i32) {
 
 #[sqlx::test]
 async fn charge_grants_a_purchase_that_the_app_never_submitted(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
 
     post_notification(&app, store.sign_notification("ONE_TIME_CHARGE")).await;
 
@@ -42,7 +42,7 @@ async fn charge_grants_a_purchase_that_the_app_never_submitted(pool: PgPool) {
 
 #[sqlx::test]
 async fn charge_for_a_deleted_account_is_acknowledged(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     app.client.delete("/account").await.expect_success();
 
     let response = post_notification(&app, store.sign_notification("ONE_TIME_CHARGE")).await;
@@ -52,7 +52,7 @@ async fn charge_for_a_deleted_account_is_acknowledged(pool: PgPool) {
 
 #[sqlx::test]
 async fn repeated_refund_deducts_once(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     app.grant_credits(7).await;
     buy_pack(&app, &store).await;
 
@@ -65,7 +65,7 @@ async fn repeated_refund_deducts_once(pool: PgPool) {
 
 #[sqlx::test]
 async fn refund_of_spent_credits_stops_at_zero_and_records_the_shortfall(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     buy_pack(&app, &store).await;
     app.grant_credits(-2).await;
 
@@ -77,7 +77,7 @@ async fn refund_of_spent_credits_stops_at_zero_and_records_the_shortfall(pool: P
 
 #[sqlx::test]
 async fn prorated_refund_deducts_its_share(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     buy_pack(&app, &store).await;
     store.set_field("revocationPercentage", 40_000);
 
@@ -88,7 +88,7 @@ async fn prorated_refund_deducts_its_share(pool: PgPool) {
 
 #[sqlx::test]
 async fn refund_after_account_deletion_is_recorded(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     buy_pack(&app, &store).await;
     app.client.delete("/account").await.expect_success();
 
@@ -99,7 +99,7 @@ async fn refund_after_account_deletion_is_recorded(pool: PgPool) {
 
 #[sqlx::test]
 async fn reversal_restores_only_the_deducted_credits(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     buy_pack(&app, &store).await;
     app.grant_credits(-2).await;
     refund_pack(&app, &store).await;
@@ -114,7 +114,7 @@ async fn reversal_restores_only_the_deducted_credits(pool: PgPool) {
 
 #[sqlx::test]
 async fn stale_reversal_restores_nothing(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     buy_pack(&app, &store).await;
     let stale_reversal = store.sign_notification("REFUND_REVERSED");
     refund_pack(&app, &store).await;
@@ -126,22 +126,22 @@ async fn stale_reversal_restores_nothing(pool: PgPool) {
 
 #[sqlx::test]
 async fn unknown_type_is_acknowledged(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
 
     assert_eq!(post_notification(&app, store.sign_notification("NEW_TYPE")).await.status, 200);
 }
 
 #[sqlx::test]
 async fn forged_notification_is_refused(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
-    let forgery = AppleSigner::generate().sign_payload(&store.build_notification("REFUND"));
+    let (app, store) = AppStoreMock::start_server(pool).await;
+    let forgery = AppleSigner::generate_chain().sign_payload(&store.build_notification("REFUND"));
 
     post_notification(&app, forgery).await.assert_error(400, "invalid_request");
 }
 
 #[sqlx::test]
 async fn notification_during_an_outage_is_not_acknowledged(pool: PgPool) {
-    let (app, store) = AppStoreMock::start(pool).await;
+    let (app, store) = AppStoreMock::start_server(pool).await;
     store.set_failure(503, "");
 
     assert_eq!(post_notification(&app, store.sign_notification("REFUND")).await.status, 500);

@@ -20,7 +20,7 @@ async fn submit_token(app: &TestApp) -> ApiResponse {
 
 #[sqlx::test]
 async fn purchase_is_granted_and_consumed(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
 
     submit_token(&app).await;
     app.run_jobs().await;
@@ -30,7 +30,7 @@ async fn purchase_is_granted_and_consumed(pool: PgPool) {
 
 #[sqlx::test]
 async fn price_comes_from_the_order(pool: PgPool) {
-    let (app, _) = GooglePlayMock::start(pool).await;
+    let (app, _) = GooglePlayMock::start_server(pool).await;
 
     submit_token(&app).await;
     app.run_jobs().await;
@@ -40,7 +40,7 @@ async fn price_comes_from_the_order(pool: PgPool) {
 
 #[sqlx::test]
 async fn promo_purchase_has_no_price(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     store.set_field("orderId", Value::Null);
 
     assert_eq!(submit_token(&app).await.body["status"], "succeeded");
@@ -51,7 +51,7 @@ async fn promo_purchase_has_no_price(pool: PgPool) {
 
 #[sqlx::test]
 async fn consume_job_accepts_a_purchase_that_is_already_consumed(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     submit_token(&app).await;
     store.set_field("consumptionState", 1);
 
@@ -60,7 +60,7 @@ async fn consume_job_accepts_a_purchase_that_is_already_consumed(pool: PgPool) {
 
 #[sqlx::test]
 async fn consume_job_is_retried_after_an_outage(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     submit_token(&app).await;
     store.set_failure(Some((503, "backendError")));
     app.attempt_jobs().await;
@@ -73,7 +73,7 @@ async fn consume_job_is_retried_after_an_outage(pool: PgPool) {
 
 #[sqlx::test]
 async fn job_errors_omit_the_purchase_token(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     submit_token(&app).await;
     store.set_field("purchaseState", "unreadable");
 
@@ -84,7 +84,7 @@ async fn job_errors_omit_the_purchase_token(pool: PgPool) {
 
 #[sqlx::test]
 async fn pending_purchase_is_neither_granted_nor_consumed(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     store.set_field("purchaseState", STATE_PENDING);
     submit_token(&app).await.expect_success();
 
@@ -95,7 +95,7 @@ async fn pending_purchase_is_neither_granted_nor_consumed(pool: PgPool) {
 
 #[sqlx::test]
 async fn purchase_pending_for_days_is_polled_hourly(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     store.set_field("purchaseState", STATE_PENDING);
     submit_token(&app).await;
     app.fakes.clock.advance_by(Duration::days(2));
@@ -112,7 +112,7 @@ async fn purchase_pending_for_days_is_polled_hourly(pool: PgPool) {
 
 #[sqlx::test]
 async fn canceled_purchase_fails(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     store.set_field("purchaseState", STATE_CANCELED);
 
     assert_eq!(submit_token(&app).await.body["status"], "failed");
@@ -120,7 +120,7 @@ async fn canceled_purchase_fails(pool: PgPool) {
 
 #[sqlx::test]
 async fn unknown_token_is_refused(pool: PgPool) {
-    let (app, _) = GooglePlayMock::start(pool).await;
+    let (app, _) = GooglePlayMock::start_server(pool).await;
     let token = format!("x/../{PURCHASE_TOKEN}");
 
     let response = submit_receipt(&app, build_receipt("google_play", &token)).await;
@@ -130,7 +130,7 @@ async fn unknown_token_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn token_submitted_for_a_larger_pack_is_refused(pool: PgPool) {
-    let (app, _) = GooglePlayMock::start(pool).await;
+    let (app, _) = GooglePlayMock::start_server(pool).await;
     let mut receipt = build_receipt("google_play", PURCHASE_TOKEN);
     receipt["product_id"] = "credits_20".into();
 
@@ -139,7 +139,7 @@ async fn token_submitted_for_a_larger_pack_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn purchase_without_the_account_id_is_refused(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     store.set_field("obfuscatedExternalAccountId", Value::Null);
 
     submit_token(&app).await.assert_error(409, "receipt_of_other_account");
@@ -147,7 +147,7 @@ async fn purchase_without_the_account_id_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn configuration_and_unknown_errors_leave_the_purchase_pending(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
 
     for failure in [(403, "forbidden"), (404, "applicationNotFound"), (400, "new"), (503, "")] {
         store.set_failure(Some(failure));
@@ -158,7 +158,7 @@ async fn configuration_and_unknown_errors_leave_the_purchase_pending(pool: PgPoo
 
 #[sqlx::test]
 async fn access_token_is_reused(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
 
     submit_token(&app).await;
     submit_token(&app).await;
@@ -168,7 +168,7 @@ async fn access_token_is_reused(pool: PgPool) {
 
 #[sqlx::test]
 async fn revoked_access_token_is_replaced(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     submit_token(&app).await;
     store.issued_token_count.fetch_add(1, Ordering::SeqCst);
     app.attempt_jobs().await;
@@ -180,7 +180,7 @@ async fn revoked_access_token_is_replaced(pool: PgPool) {
 
 #[sqlx::test]
 async fn voided_purchase_on_a_later_page_is_deducted_once(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     app.grant_credits(7).await;
     submit_token(&app).await;
     *store.voided_tokens.lock().unwrap() = vec!["unknown", PURCHASE_TOKEN];
@@ -194,7 +194,7 @@ async fn voided_purchase_on_a_later_page_is_deducted_once(pool: PgPool) {
 
 #[sqlx::test]
 async fn voided_purchase_submitted_again_adds_nothing(pool: PgPool) {
-    let (app, store) = GooglePlayMock::start(pool).await;
+    let (app, store) = GooglePlayMock::start_server(pool).await;
     submit_token(&app).await;
     store.voided_tokens.lock().unwrap().push(PURCHASE_TOKEN);
     run_scheduled_job(&app, PollVoidedPurchases).await;

@@ -66,7 +66,7 @@ pub struct ClassifiedLine<'a> {
 
 impl<'a> ClassifiedLine<'a> {
     /// Returns `None` for another trade's line, a $0.00 notice and a superseded line.
-    pub fn classify(source: &'a EstimateLine) -> Option<Self> {
+    pub fn classify_line(source: &'a EstimateLine) -> Option<Self> {
         let is_notice = source.total.is_some_and(|total| total.is_zero());
         if is_notice || !(source.counted_in_total || source.is_paid_when_incurred) {
             return None;
@@ -188,7 +188,7 @@ mod tests {
                 ..EstimateLine::default()
             };
 
-            let item = ClassifiedLine::classify(&line).map(|line| format!("{:?}", line.item));
+            let item = ClassifiedLine::classify_line(&line).map(|line| format!("{:?}", line.item));
 
             assert_eq!(item.as_deref().unwrap_or("None"), expected, "{description}");
         }

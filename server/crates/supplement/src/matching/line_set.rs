@@ -104,13 +104,12 @@ impl<'a> LineSet<'a> {
 
     /// Returns the unit price of `work` alone.
     pub fn find_price(&self, work: Work, unit: Unit) -> Option<Decimal> {
-        let find = |action| self.find_action_price(action, unit);
+        let find_price_of = |action| self.find_action_price(action, unit);
         match work {
-            Work::Removal => find(Remove),
-            Work::Installation => {
-                find(Replace).or_else(|| Some(find(MaterialOnly)? + find(InstallOnly)?))
-            }
-            Work::Reset => find(DetachAndReset),
+            Work::Removal => find_price_of(Remove),
+            Work::Installation => find_price_of(Replace)
+                .or_else(|| Some(find_price_of(MaterialOnly)? + find_price_of(InstallOnly)?)),
+            Work::Reset => find_price_of(DetachAndReset),
         }
     }
 

@@ -27,7 +27,8 @@ pub struct Scope<'a> {
 impl<'a> Scope<'a> {
     /// Selects the main dwelling unless `roof_section` names a roof of `estimate`.
     pub fn new(estimate: &'a Estimate, roof_section: Option<&[String]>) -> Self {
-        let lines: Vec<_> = estimate.lines.iter().filter_map(ClassifiedLine::classify).collect();
+        let lines: Vec<_> =
+            estimate.lines.iter().filter_map(ClassifiedLine::classify_line).collect();
         let roofs = Roofs::new(estimate, &lines);
         let roof_index =
             roof_section.and_then(|section| roofs.find_index(section)).unwrap_or(roofs.main_index);
@@ -101,8 +102,10 @@ impl<'a> Scope<'a> {
         let lines = self.select_roof_lines(roof_index).filter(|line| {
             line.item == Item::Covering && line.convert_quantity(Unit::Sq).is_some()
         });
-        let measure = |work| lines.measure_allowance(work, Unit::Sq).unwrap_or_default().quantity;
-        let (removed, installed) = (measure(Work::Removal), measure(Work::Installation));
+        let measure_quantity =
+            |work| lines.measure_allowance(work, Unit::Sq).unwrap_or_default().quantity;
+        let (removed, installed) =
+            (measure_quantity(Work::Removal), measure_quantity(Work::Installation));
         if removed.is_zero() {
             return installed;
         }

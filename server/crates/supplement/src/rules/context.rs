@@ -84,6 +84,6 @@ impl<'a> Context<'a> {
     }
 
     pub fn resolve_price(&self, key: PriceKey, carrier_price: Option<Decimal>) -> Price {
-        Price::resolve(key, carrier_price, self.saved_prices)
+        Price::select_price(key, carrier_price, self.saved_prices)
     }
 }

@@ -132,17 +132,17 @@ pub fn request_additional_layers(context: &Context) -> Option<Request> {
 }
 
 pub fn request_shingle_grade(context: &Context) -> Option<Request> {
-    let measure = |covering| {
+    let measure_quantity = |covering| {
         context
             .scope
             .select_covering_lines(covering)
             .measure_allowance(Work::Installation, Unit::Sq)
     };
-    let has_architectural_line = !measure(Covering::Architectural)?.quantity.is_zero();
+    let has_architectural_line = !measure_quantity(Covering::Architectural)?.quantity.is_zero();
     if context.profile.prior_covering? != Covering::Architectural || has_architectural_line {
         return None;
     }
-    let three_tab = measure(Covering::ThreeTab)?;
+    let three_tab = measure_quantity(Covering::ThreeTab)?;
     let price = Price { key: None, ..context.resolve_price(PriceKey::ShingleGrade, None) };
     let request = Request::new(Rule::ShingleGrade, three_tab.quantity, Allowance::default(), price);
     Some(Request { supporting_line_numbers: three_tab.line_numbers, ..request })

@@ -29,7 +29,7 @@ impl Claim {
             "squares": 20,
             "drip_edge_lf": 0,
         });
-        Self::default().answer(answers).add_rows(rows)
+        Self::default().merge_answers(answers).add_rows(rows)
     }
 
     /// The same roof with tear-off, shingles and felt on lines 1 to 3. It has no findings.
@@ -82,7 +82,7 @@ impl Claim {
     }
 
     /// Merges `answers` into the profile, as the server merges a PATCH.
-    pub fn answer(self, answers: Value) -> Self {
+    pub fn merge_answers(self, answers: Value) -> Self {
         let mut profile = json!(self.profile);
         for (field, value) in answers.as_object().unwrap() {
             *profile.get_mut(field).unwrap() = value.clone();

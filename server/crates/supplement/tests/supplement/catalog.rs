@@ -14,14 +14,14 @@ macro_rules! test_rule {
 
             #[test]
             fn fires_when_the_estimate_lacks_the_item() {
-                let claim = Claim::from_rows($rows).answer(json!($answers));
+                let claim = Claim::from_rows($rows).merge_answers(json!($answers));
 
                 assert_eq!(claim.summarize_findings(), concat!(stringify!($rule), " ", $expected));
             }
 
             #[test]
             fn is_silent_when_the_estimate_has_the_item() {
-                let claim = Claim::from_rows($rows).answer(json!($answers));
+                let claim = Claim::from_rows($rows).merge_answers(json!($answers));
 
                 assert_eq!(claim.add_rows(&$covering_rows).summarize_findings(), "");
             }

@@ -43,7 +43,7 @@ fn build_manual_line(description: &str) -> SentLine {
 fn build_short_valley() -> Claim {
     Claim::from_replacement()
         .add_rows(&["Valley metal | 24 LF | 7"])
-        .answer(json!({"valley_lf": 60}))
+        .merge_answers(json!({"valley_lf": 60}))
 }
 
 #[test]
@@ -93,7 +93,7 @@ fn revised_line_in_another_unit_is_unmatched() {
 
 #[test]
 fn charge_granted_on_two_lines_adds_both_sides() {
-    let baseline = Claim::from_replacement().answer(json!({"pitch_rise": 8}));
+    let baseline = Claim::from_replacement().merge_answers(json!({"pitch_rise": 8}));
     let revised = baseline
         .clone()
         .add_rows(&["Remove Additional charge for steep roof | 20 SQ | 16", STEEP_INSTALLATION]);
@@ -103,7 +103,7 @@ fn charge_granted_on_two_lines_adds_both_sides() {
 
 #[test]
 fn charge_granted_on_one_side_is_incomplete() {
-    let baseline = Claim::from_replacement().answer(json!({"pitch_rise": 8}));
+    let baseline = Claim::from_replacement().merge_answers(json!({"pitch_rise": 8}));
     let revised = baseline.clone().add_rows(&[STEEP_INSTALLATION]);
 
     assert_eq!(summarize_grants(&baseline, &revised, &[]), ["20.00 for 1240.00"]);
@@ -111,7 +111,8 @@ fn charge_granted_on_one_side_is_incomplete() {
 
 #[test]
 fn granted_replacement_is_net_of_the_withdrawn_repair_lines() {
-    let baseline = Claim::from_repair().answer(json!({"replacement_reason": "repair_test_failed"}));
+    let baseline =
+        Claim::from_repair().merge_answers(json!({"replacement_reason": "repair_test_failed"}));
 
     assert_eq!(
         summarize_grants(&baseline, &Claim::from_replacement(), &[]),
@@ -129,7 +130,7 @@ fn shingle_grade_is_granted_at_the_price_difference() {
 #[test]
 fn overhead_and_profit_is_granted_from_the_summary() {
     let baseline = Claim::from_replacement()
-        .answer(json!({"coordinated_trades": ["roofing", "siding", "hvac"]}));
+        .merge_answers(json!({"coordinated_trades": ["roofing", "siding", "hvac"]}));
     let mut revised = baseline.clone();
     revised.estimate.summary.overhead_and_profit = Some(dec!(1700.00));
 

@@ -16,7 +16,7 @@ fn starter_is_excluded_only_when_a_note_counts_it_in_waste() {
     ] {
         let claim = Claim::from_replacement()
             .edit_last_line(|line| line.notes.push(note.into()))
-            .answer(json!({"eave_lf": 100}));
+            .merge_answers(json!({"eave_lf": 100}));
         let reason = claim.find_line(Rule::StarterCourse).unwrap().exclusion_reason;
 
         assert_eq!(reason, is_excluded.then_some(ExclusionReason::CountedInWaste), "{note}");
@@ -25,7 +25,7 @@ fn starter_is_excluded_only_when_a_note_counts_it_in_waste() {
 
 #[test]
 fn cap_is_excluded_when_a_section_note_counts_it_in_waste() {
-    let mut claim = Claim::from_replacement().answer(json!({"ridge_lf": 50}));
+    let mut claim = Claim::from_replacement().merge_answers(json!({"ridge_lf": 50}));
     claim.estimate.section_notes.push(SectionNote {
         section: vec!["Dwelling Roof".into()],
         text: "Include ridge/hip cap: Yes".into(),
@@ -37,7 +37,8 @@ fn cap_is_excluded_when_a_section_note_counts_it_in_waste() {
 
 #[test]
 fn cap_is_excluded_on_a_three_tab_roof() {
-    let claim = Claim::from_replacement().answer(json!({"prior_covering": "3-tab", "hip_lf": 50}));
+    let claim =
+        Claim::from_replacement().merge_answers(json!({"prior_covering": "3-tab", "hip_lf": 50}));
     let line = claim.find_line(Rule::HipRidgeCap).unwrap();
 
     assert_eq!(line.exclusion_reason, Some(ExclusionReason::ThreeTabRoof));
@@ -47,14 +48,15 @@ fn cap_is_excluded_on_a_three_tab_roof() {
 fn aluminum_ridge_vent_takes_the_place_of_cap() {
     let claim = Claim::from_replacement()
         .add_rows(&["Continuous ridge vent - aluminum | 50 LF | 11"])
-        .answer(json!({"ridge_lf": 50}));
+        .merge_answers(json!({"ridge_lf": 50}));
 
     assert_eq!(claim.summarize_findings(), "");
 }
 
 #[test]
 fn tile_roof_has_no_starter_course() {
-    let claim = Claim::from_replacement().answer(json!({"prior_covering": "tile", "eave_lf": 100}));
+    let claim =
+        Claim::from_replacement().merge_answers(json!({"prior_covering": "tile", "eave_lf": 100}));
 
     assert_eq!(claim.find_line(Rule::StarterCourse), None);
 }
@@ -63,7 +65,7 @@ fn tile_roof_has_no_starter_course() {
 fn downspout_lines_are_ignored_until_downspouts_are_answered() {
     let claim = Claim::from_replacement()
         .add_rows(&["R&R Downspout - aluminum | 60 LF | 11"])
-        .answer(json!({"gutters_lf": 80}));
+        .merge_answers(json!({"gutters_lf": 80}));
 
     assert_eq!(claim.summarize_findings(), "gutter 80.00 LF at 10.50");
 }
@@ -71,7 +73,7 @@ fn downspout_lines_are_ignored_until_downspouts_are_answered() {
 #[test]
 fn overhead_and_profit_needs_three_distinct_trades() {
     let claim = Claim::from_replacement()
-        .answer(json!({"coordinated_trades": ["roofing", "siding", "siding"]}));
+        .merge_answers(json!({"coordinated_trades": ["roofing", "siding", "siding"]}));
 
     assert_eq!(claim.summarize_findings(), "");
 }
@@ -79,7 +81,7 @@ fn overhead_and_profit_needs_three_distinct_trades() {
 #[test]
 fn overhead_and_profit_in_the_summary_silences_the_rule() {
     let mut claim = Claim::from_replacement()
-        .answer(json!({"coordinated_trades": ["roofing", "siding", "hvac"]}));
+        .merge_answers(json!({"coordinated_trades": ["roofing", "siding", "hvac"]}));
     claim.estimate.summary.overhead_and_profit = Some(dec!(400));
 
     assert_eq!(claim.summarize_findings(), "");
@@ -87,7 +89,8 @@ fn overhead_and_profit_in_the_summary_silences_the_rule() {
 
 #[test]
 fn drip_edge_and_starter_share_one_photo() {
-    let claim = Claim::from_replacement().answer(json!({"drip_edge_lf": 180, "eave_lf": 100}));
+    let claim =
+        Claim::from_replacement().merge_answers(json!({"drip_edge_lf": 180, "eave_lf": 100}));
     let [drip_edge, starter] = claim.find_omissions().try_into().unwrap();
 
     assert_eq!(drip_edge.photo.unwrap(), starter.photo.unwrap());

@@ -4,12 +4,12 @@ use supplement::{PhotoShot, Rule};
 use crate::builders::{Claim, FELT, TEAR_OFF, build_measurements};
 
 fn build_failed_repair() -> Claim {
-    Claim::from_repair().answer(json!({"replacement_reason": "repair_test_failed"}))
+    Claim::from_repair().merge_answers(json!({"replacement_reason": "repair_test_failed"}))
 }
 
 #[test]
 fn added_squares_use_the_waste_of_the_carrier_rounded_up_to_bundles() {
-    let claim = Claim::from_replacement().answer(json!({"squares": 22}));
+    let claim = Claim::from_replacement().merge_answers(json!({"squares": 22}));
 
     assert_eq!(
         claim.summarize_findings(),
@@ -19,7 +19,7 @@ fn added_squares_use_the_waste_of_the_carrier_rounded_up_to_bundles() {
 
 #[test]
 fn answered_waste_replaces_the_waste_of_the_carrier() {
-    let claim = Claim::from_replacement().answer(json!({"waste_percent": 15}));
+    let claim = Claim::from_replacement().merge_answers(json!({"waste_percent": 15}));
 
     assert_eq!(claim.summarize_findings(), "roof_covering 1.00 SQ at 280.00");
 }
@@ -27,14 +27,14 @@ fn answered_waste_replaces_the_waste_of_the_carrier() {
 #[test]
 fn bundle_rounding_alone_gives_no_line() {
     let claim = Claim::from_rows(&[TEAR_OFF, "Laminated shingles | 22.33 SQ | 280", FELT])
-        .answer(json!({"waste_percent": "11.7"}));
+        .merge_answers(json!({"waste_percent": "11.7"}));
 
     assert_eq!(claim.summarize_findings(), "");
 }
 
 #[test]
 fn repair_without_a_reason_gets_no_more_squares() {
-    let claim = Claim::from_replacement().answer(json!({"squares": 26}));
+    let claim = Claim::from_replacement().merge_answers(json!({"squares": 26}));
 
     assert_eq!(claim.summarize_findings(), "");
 }
@@ -77,7 +77,7 @@ fn tear_off_needs_a_photo_unless_a_report_shows_the_area() {
     for (area_sf, expected) in [(2200, None), (2000, Some(PhotoShot::SlopeMeasurement))] {
         let claim = Claim::from_replacement()
             .add_report(build_measurements(&[(5, area_sf)]))
-            .answer(json!({"squares": 22}));
+            .merge_answers(json!({"squares": 22}));
 
         assert_eq!(claim.find_line(Rule::TearOff).unwrap().photo, expected);
     }
@@ -90,7 +90,7 @@ fn squares_of_another_covering_count_as_allowed() {
             "Remove Modified bitumen roof | 4 SQ | 110",
             "Modified bitumen roof | 4 SQ | 450",
         ])
-        .answer(json!({"squares": 24}));
+        .merge_answers(json!({"squares": 24}));
 
     assert_eq!(claim.summarize_findings(), "");
 }
@@ -98,7 +98,7 @@ fn squares_of_another_covering_count_as_allowed() {
 #[test]
 fn remove_and_replace_metal_in_square_feet_gives_one_line_in_squares() {
     let claim = Claim::from_rows(&["R&R Metal roofing - ribbed | 1800 SF | 8.50", FELT])
-        .answer(json!({"prior_covering": "metal"}));
+        .merge_answers(json!({"prior_covering": "metal"}));
 
     assert_eq!(claim.summarize_findings(), "roof_covering 2.00 SQ at 850.00");
 }
@@ -106,7 +106,7 @@ fn remove_and_replace_metal_in_square_feet_gives_one_line_in_squares() {
 #[test]
 fn three_tab_roof_estimated_as_three_tab_has_no_grade_difference() {
     let claim = Claim::from_rows(&[TEAR_OFF, "3 tab - comp. shingle roofing | 22 SQ | 250", FELT])
-        .answer(json!({"prior_covering": "3-tab"}));
+        .merge_answers(json!({"prior_covering": "3-tab"}));
 
     assert_eq!(claim.summarize_findings(), "");
 }

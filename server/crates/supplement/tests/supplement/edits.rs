@@ -5,7 +5,7 @@ use supplement::{Finding, Rule};
 use crate::builders::Claim;
 
 fn find_drip_edge(claim: Claim) -> Finding {
-    claim.answer(json!({"drip_edge_lf": 180})).find_line(Rule::DripEdge).unwrap()
+    claim.merge_answers(json!({"drip_edge_lf": 180})).find_line(Rule::DripEdge).unwrap()
 }
 
 #[test]
@@ -22,7 +22,8 @@ fn other_quantity_omits_the_measurement_in_spanish() {
 
 #[test]
 fn other_quantity_keeps_the_reason_for_a_replacement() {
-    let claim = Claim::from_repair().answer(json!({"replacement_reason": "repair_test_failed"}));
+    let claim =
+        Claim::from_repair().merge_answers(json!({"replacement_reason": "repair_test_failed"}));
     let finding = claim.find_line(Rule::RoofCovering).unwrap();
     assert_eq!(
         finding.select_justification(dec!(25), finding.unit_price).en,
@@ -53,7 +54,7 @@ fn other_price_omits_the_deduction_of_a_net_price() {
 #[test]
 fn other_price_omits_the_rate_of_overhead_and_profit() {
     let trades = json!({"coordinated_trades": ["roofing", "gutters", "siding"]});
-    let claim = Claim::from_replacement().answer(trades);
+    let claim = Claim::from_replacement().merge_answers(trades);
     let finding = claim.find_line(Rule::OverheadAndProfit).unwrap();
     assert_eq!(
         finding.select_justification(finding.quantity, dec!(900)).en,

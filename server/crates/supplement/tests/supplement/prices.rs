@@ -5,7 +5,7 @@ use supplement::{PriceKey, PriceSource, Rule};
 use crate::builders::Claim;
 
 fn find_drip_edge_price(claim: Claim) -> (Decimal, PriceSource) {
-    let line = claim.answer(json!({"drip_edge_lf": 180})).find_line(Rule::DripEdge).unwrap();
+    let line = claim.merge_answers(json!({"drip_edge_lf": 180})).find_line(Rule::DripEdge).unwrap();
     (line.unit_price, line.price_source)
 }
 
@@ -66,7 +66,7 @@ fn price_is_derived_before_tax_without_a_price_column() {
 fn replacement_is_net_of_only_the_reset_quantity_that_it_replaces() {
     let claim = Claim::from_replacement()
         .add_rows(&["Detach & Reset Gutter | 100 LF | 5"])
-        .answer(json!({"gutters_lf": 40}));
+        .merge_answers(json!({"gutters_lf": 40}));
 
     assert_eq!(claim.summarize_findings(), "gutter 40.00 LF at 5.50");
 }
@@ -75,14 +75,14 @@ fn replacement_is_net_of_only_the_reset_quantity_that_it_replaces() {
 fn net_price_of_zero_or_less_gives_no_line() {
     let claim = Claim::from_replacement()
         .add_rows(&["Detach & Reset Drip edge | 100 LF | 3.50"])
-        .answer(json!({"drip_edge_lf": 100}));
+        .merge_answers(json!({"drip_edge_lf": 100}));
 
     assert_eq!(claim.summarize_findings(), "");
 }
 
 #[test]
 fn plain_price_can_be_saved_under_its_key() {
-    let claim = Claim::from_replacement().answer(json!({"vents": 2}));
+    let claim = Claim::from_replacement().merge_answers(json!({"vents": 2}));
 
     assert_eq!(claim.find_line(Rule::RoofVent).unwrap().price_key, Some(PriceKey::RoofVent));
 }

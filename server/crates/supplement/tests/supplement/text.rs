@@ -19,16 +19,16 @@ static FINDINGS: LazyLock<Vec<Finding>> = LazyLock::new(|| {
     ]);
     let coverings = Covering::iter().map(|covering| {
         Claim::from_rows(&["Remove roofing | 18 SQ | 60"])
-            .answer(json!({"prior_covering": covering, "steep_squares": 9}))
+            .merge_answers(json!({"prior_covering": covering, "steep_squares": 9}))
     });
     let repairs = ReplacementReason::iter()
-        .map(|reason| Claim::from_repair().answer(json!({"replacement_reason": reason})));
+        .map(|reason| Claim::from_repair().merge_answers(json!({"replacement_reason": reason})));
     let claims = coverings.chain(repairs).chain([partial]);
     claims.flat_map(|claim| answer_everything(claim).find_omissions()).collect()
 });
 
 fn answer_everything(claim: Claim) -> Claim {
-    claim.answer(json!({
+    claim.merge_answers(json!({
         "pitch_rise": 8, "stories": 2, "vents": 3, "flashing_lf": 20, "valley_lf": 40,
         "gutters_lf": 90, "drip_edge_lf": 180, "permit_required": true, "eave_lf": 100,
         "ridge_lf": 40, "low_slope_squares": 3, "layer_count": 2, "ice_barrier_required": true,
@@ -88,8 +88,8 @@ fn only_the_listed_code_sections_are_cited() {
 
 #[test]
 fn metal_roof_cites_no_shingle_section() {
-    let claim =
-        answer_everything(Claim::from_replacement()).answer(json!({"prior_covering": "metal"}));
+    let claim = answer_everything(Claim::from_replacement())
+        .merge_answers(json!({"prior_covering": "metal"}));
 
     assert_eq!(list_citations(&claim.find_omissions()), "R105.1 R903.2.1 R903.2.2 R905.1");
 }
@@ -98,7 +98,7 @@ fn metal_roof_cites_no_shingle_section() {
 fn permit_and_kick_out_cite_nothing_in_florida() {
     let claim = Claim { state_code: Some("FL"), ..Claim::from_replacement() };
     let findings =
-        claim.answer(json!({"permit_required": true, "kick_out_count": 1})).find_omissions();
+        claim.merge_answers(json!({"permit_required": true, "kick_out_count": 1})).find_omissions();
 
     assert_eq!((findings.len(), list_citations(&findings).as_str()), (2, ""));
 }
@@ -131,7 +131,7 @@ fn six_rules_are_payable_on_completion() {
 fn justification_states_the_allowance_the_measurement_and_the_basis() {
     let claim = Claim::from_replacement()
         .add_rows(&["Valley metal | 14 LF | 7", "Valley metal | 10.5 LF | 7"])
-        .answer(json!({"valley_lf": 60}));
+        .merge_answers(json!({"valley_lf": 60}));
     let text = claim.find_line(Rule::ValleyLining).unwrap().justification;
 
     assert_eq!(
@@ -152,7 +152,7 @@ fn justification_states_the_allowance_the_measurement_and_the_basis() {
 fn nouns_agree_with_their_counts() {
     let claim = Claim::from_replacement()
         .add_rows(&["Roof vent - turtle type | 1 EA | 80"])
-        .answer(json!({"vents": 3}));
+        .merge_answers(json!({"vents": 3}));
     let LocalizedText { en, es } = claim.find_line(Rule::RoofVent).unwrap().justification;
 
     assert!(en.contains("1 new roof vent on line 4") && en.contains("3 vents"), "{en}");
@@ -202,7 +202,7 @@ fn justification_names_only_a_document_that_shows_the_measurement() {
         (180, "180 LF, per the estimate's own sketch."),
         (190, "190 LF."),
     ] {
-        let claim = claim.clone().answer(json!({"drip_edge_lf": drip_edge_lf}));
+        let claim = claim.clone().merge_answers(json!({"drip_edge_lf": drip_edge_lf}));
 
         let text = claim.find_line(Rule::DripEdge).unwrap().justification.en;
 
@@ -214,7 +214,7 @@ fn justification_names_only_a_document_that_shows_the_measurement() {
 fn item_on_another_roof_is_called_absent_from_this_roof_only() {
     let claim = Claim::from_replacement()
         .add_section("Shed", &["Drip edge | 40 LF | 3"])
-        .answer(json!({"drip_edge_lf": 180}));
+        .merge_answers(json!({"drip_edge_lf": 180}));
 
     let text = claim.find_line(Rule::DripEdge).unwrap().justification.en;
 

@@ -6,7 +6,8 @@ use crate::builders::{Claim, FELT, SHINGLES, TEAR_OFF};
 
 /// Requires 300 SF: 100 LF at the minimum width of 3 ft.
 fn require_ice_barrier(claim: Claim) -> Claim {
-    claim.answer(json!({"ice_barrier_required": true, "eave_lf": 100, "eave_overhang_in": 0}))
+    claim
+        .merge_answers(json!({"ice_barrier_required": true, "eave_lf": 100, "eave_overhang_in": 0}))
 }
 
 #[test]
@@ -59,8 +60,8 @@ fn valley_membrane_does_not_count_toward_the_eaves() {
 
 #[test]
 fn ice_barrier_needs_an_answered_overhang() {
-    let claim =
-        require_ice_barrier(Claim::from_replacement()).answer(json!({"eave_overhang_in": null}));
+    let claim = require_ice_barrier(Claim::from_replacement())
+        .merge_answers(json!({"eave_overhang_in": null}));
 
     assert_eq!(claim.find_line(Rule::IceBarrier), None);
 }
@@ -75,21 +76,21 @@ fn ice_barrier_is_never_requested_in_florida() {
 #[test]
 fn full_membrane_covers_a_low_slope() {
     let claim = Claim::from_rows(&[TEAR_OFF, SHINGLES, "Ice & water barrier | 2000 SF | 2"])
-        .answer(json!({"pitch_rise": 3}));
+        .merge_answers(json!({"pitch_rise": 3}));
 
     assert_eq!(claim.summarize_findings(), "");
 }
 
 #[test]
 fn second_felt_line_covers_a_low_slope() {
-    let claim = Claim::from_replacement().add_rows(&[FELT]).answer(json!({"pitch_rise": 3}));
+    let claim = Claim::from_replacement().add_rows(&[FELT]).merge_answers(json!({"pitch_rise": 3}));
 
     assert_eq!(claim.summarize_findings(), "");
 }
 
 #[test]
 fn low_slope_squares_applies_at_any_main_pitch() {
-    let claim = Claim::from_replacement().answer(json!({"low_slope_squares": 4}));
+    let claim = Claim::from_replacement().merge_answers(json!({"low_slope_squares": 4}));
 
     assert_eq!(claim.summarize_findings(), "low_slope_underlayment 4.00 SQ at 40.00");
 }

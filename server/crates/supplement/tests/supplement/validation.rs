@@ -9,7 +9,8 @@ use supplement::{RoofField, RoofProfile};
 use crate::builders::Claim;
 
 fn find_error(answers: Value) -> Option<(RoofField, ProfileErrorCause)> {
-    let error = Claim::from_replacement().answer(answers).profile.validate().err()?;
+    let error =
+        Claim::from_replacement().merge_answers(answers).profile.validate_answers().err()?;
     Some((error.field, error.cause))
 }
 

@@ -29,11 +29,11 @@ pub struct AppStoreMock {
 }
 
 impl AppStoreMock {
-    pub async fn start(pool: PgPool) -> (TestApp, Data<Self>) {
+    pub async fn start_server(pool: PgPool) -> (TestApp, Data<Self>) {
         let key = KeyPair::generate_for(&PKCS_ECDSA_P256_SHA256).unwrap();
         let mock = Data::new(Self {
             transaction: Mutex::default(),
-            signer: AppleSigner::generate(),
+            signer: AppleSigner::generate_chain(),
             api_key: DecodingKey::from_ec_der(key.public_key_raw()),
             failure: Mutex::default(),
         });

@@ -19,7 +19,7 @@ pub struct AppleSigner {
 }
 
 impl AppleSigner {
-    pub fn generate() -> Self {
+    pub fn generate_chain() -> Self {
         let [root_key, intermediate_key, leaf_key] =
             std::array::from_fn(|_| KeyPair::generate_for(&PKCS_ECDSA_P256_SHA256).unwrap());
         let root_params = create_params("Root", AUTHORITY, None);

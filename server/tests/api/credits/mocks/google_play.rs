@@ -35,7 +35,7 @@ pub struct GooglePlayMock {
 }
 
 impl GooglePlayMock {
-    pub async fn start(pool: PgPool) -> (TestApp, Data<Self>) {
+    pub async fn start_server(pool: PgPool) -> (TestApp, Data<Self>) {
         let mock = Data::new(Self::default());
         let url = start_mock_server(mock.clone(), |config| {
             let application = web::scope("/androidpublisher/v3/applications/com.example.app")
