@@ -163,7 +163,7 @@
 #set document(title: labels.title + " " + data.reference, author: data.company_name, date: none)
 #set page(paper: "us-letter", margin: (x: 0.6in, top: 0.6in, bottom: 0.9in), footer: render-footer())
 // With contextual alternates, Inter prints 12x34 as 12×34.
-#set text(font: "Inter", size: 9.5pt, fill: colors.foreground, lang: data.language, features: (calt: 0))
+#set text(font: ("Inter", "Noto Emoji"), size: 9.5pt, fill: colors.foreground, lang: data.language, features: (calt: 0))
 #set par(leading: 0.68em, spacing: 15pt)
 #show heading: it => block(below: 15pt, render-strong(size: 13pt, it.body))
 // An unbroken word would run off its column. Empty boxes let it wrap and, unlike zero-width

@@ -14,9 +14,10 @@ use super::content::PdfContent;
 use crate::validation::collapse_whitespace;
 
 const TEMPLATE: &str = include_str!("../../templates/counter.typ");
-const FONT_FILES: [&[u8]; 2] = [
+const FONT_FILES: [&[u8]; 3] = [
     include_bytes!("../../assets/fonts/Inter-Regular.otf"),
     include_bytes!("../../assets/fonts/Inter-SemiBold.otf"),
+    include_bytes!("../../assets/fonts/NotoEmoji-Regular.ttf"),
 ];
 
 static FONTS: LazyLock<Vec<Font>> =
@@ -60,11 +61,11 @@ fn sanitize_strings(value: &mut Value) {
     }
 }
 
-/// A tab would print as nothing, and a character that the font lacks as a box. A missing symbol,
-/// such as an emoji, is dropped; a missing letter becomes `?`, so that the preview shows the loss.
+/// A tab would print as nothing, and a character that the fonts lack as a box. A missing symbol is
+/// dropped; a missing letter becomes `?`, so that the preview shows the loss.
 fn sanitize_text(text: &str) -> String {
     let has_glyph =
-        |character: char| FONTS.iter().all(|font| font.info().coverage.contains(character.into()));
+        |character: char| FONTS.iter().any(|font| font.info().coverage.contains(character.into()));
     let printable_text: String = collapse_whitespace(text)
         .chars()
         .filter(|&character| has_glyph(character) || character.is_alphanumeric())
@@ -78,8 +79,8 @@ mod tests {
     use super::*;
 
     #[test]
-    fn emoji_is_dropped_with_its_joiners() {
-        assert_eq!(sanitize_text("Ridge 👷‍🔧 cap"), "Ridge cap");
+    fn emoji_is_kept_with_its_joiners() {
+        assert_eq!(sanitize_text("Ridge 👷‍🔧 cap"), "Ridge 👷‍🔧 cap");
     }
 
     #[test]

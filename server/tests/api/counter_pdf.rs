@@ -175,7 +175,7 @@ async fn markup_in_every_user_field_prints_as_text(pool: PgPool) {
     let pages = extract_pdf_pages(&app.download_counter_pdf(&claim_id, "en").await);
 
     // Spaces are ignored because columns wrap. The footer repeats one of the eight fields.
-    let expected_text = format!("{MARKUP}end").replace(' ', "");
+    let expected_text = format!("{MARKUP}🏠end").replace(' ', "");
     assert_eq!(pages[0].replace(' ', "").matches(&expected_text).count(), 9, "{pages:?}");
 }
 
