@@ -15,6 +15,10 @@ client-link-mail =
 
         You don’t need an account. The link works for { $days } days. If you weren’t expecting this email, you can ignore it.
 
+unsent-link-mail =
+    .subject = Your client didn’t get the link
+    .body = We couldn’t email the upload link for { $address }. Open the claim in Eavemark, then check the client’s email address or text the link instead.
+
 upload-page =
     .title = Share your insurance estimate
     .introduction = It’s the document from your insurer that lists each repair and its price. Include every page.

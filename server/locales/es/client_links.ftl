@@ -15,6 +15,10 @@ client-link-mail =
 
         No necesita una cuenta. El enlace funciona por { $days } días. Si no esperaba este correo, puede ignorarlo.
 
+unsent-link-mail =
+    .subject = Su cliente no recibió el enlace
+    .body = No pudimos enviar por correo el enlace para { $address }. Abra el reclamo en Eavemark y revise el correo del cliente, o envíe el enlace por mensaje de texto.
+
 upload-page =
     .title = Comparta el estimado de su seguro
     .introduction = Es el documento de su aseguradora que detalla cada reparación y su precio. Incluya todas las páginas.

@@ -15,6 +15,7 @@ use crate::notice::build_notice;
 use crate::token::{generate_token, hash_token};
 
 pub struct Invitation {
+    pub claim_id: Uuid,
     pub url: String,
     language: Language,
     arguments: [(&'static str, FluentValue<'static>); 4],
@@ -50,7 +51,7 @@ pub async fn create_invitation(
         ("url", url.clone().into()),
         ("days", LINK_LIFETIME.whole_days().into()),
     ];
-    Ok(Some(Invitation { url, language, arguments }))
+    Ok(Some(Invitation { claim_id: link.claim_id, url, language, arguments }))
 }
 
 /// Returns the company's name or, without one, a phrase that fits inside a sentence.
