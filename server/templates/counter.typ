@@ -143,8 +143,10 @@
     column-gutter: 32pt,
     row-gutter: 10pt,
     align: (left, right),
-    labels.payable_on_approval, data.totals.payable_on_approval,
-    labels.payable_on_completion, data.totals.payable_on_completion,
+    ..if data.totals.payable_on_completion != none {
+      (labels.payable_on_approval, data.totals.payable_on_approval)
+      (labels.payable_on_completion, data.totals.payable_on_completion)
+    },
     ..(labels.supplement_total, data.totals.supplement).map(render-strong.with(size: 10.5pt)),
   ),
 ))
@@ -156,8 +158,12 @@
     let bound = if size.height > size.width { (height: 3.3in) } else { (width: 100%) }
     block(radius: 4pt, clip: true, image(content, alt: photo.label, ..bound))
   }
-  let caption = [#render-strong[#labels.photo #(index + 1). #photo.label]#get-photo-label(index + 1)]
-  stack(spacing: 7pt, caption, render-detail(photo.supported_items), picture)
+  stack(
+    spacing: 7pt,
+    [#block(picture)#get-photo-label(index + 1)],
+    render-strong[#labels.photo #(index + 1). #photo.label],
+    render-detail(photo.supported_items),
+  )
 })
 
 #set document(title: labels.title + " " + data.reference, author: data.company_name, date: none)

@@ -9,6 +9,7 @@ mod routes;
 mod service;
 
 pub use model::ComparedLine;
+pub use queries::has_manual_grant;
 pub use recovery::{SentCounter, check_nothing_granted, list_sent_counters, refresh_recovery};
 pub use revised_estimate::load_latest_estimate;
 pub use routes::configure;

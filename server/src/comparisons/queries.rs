@@ -135,3 +135,18 @@ pub async fn list_baseline_ids(executor: impl PgExecutor<'_>, claim_id: Uuid) ->
     .fetch_all(executor)
     .await
 }
+
+/// Whether the contractor marked a sent line as granted, wholly or in part.
+pub async fn has_manual_grant(executor: impl PgExecutor<'_>, claim_id: Uuid) -> Result<bool> {
+    query_scalar!(
+        r#"select exists (
+               select from line_grants
+               join revision_lines on revision_lines.id = revision_line_id
+               join counter_revisions on counter_revisions.id = revision_id
+               where claim_id = $1 and is_manual and amount > 0
+           ) as "exists!""#,
+        claim_id,
+    )
+    .fetch_one(executor)
+    .await
+}

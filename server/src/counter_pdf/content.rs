@@ -30,12 +30,14 @@ pub struct PdfContent {
 
 #[derive(Serialize)]
 struct PdfTotals {
-    /// Absent, like `revised`, if the estimate prints no replacement cost value.
+    /// Absent if the estimate prints no replacement cost value.
     carrier: Option<String>,
     supplement: String,
+    /// Absent without `carrier`, and if `carrier` may lack a granted amount.
     revised: Option<String>,
     payable_on_approval: String,
-    payable_on_completion: String,
+    /// Absent if it is zero.
+    payable_on_completion: Option<String>,
 }
 
 #[derive(Serialize)]
@@ -85,9 +87,12 @@ fn build_totals(snapshot: &CounterSnapshot) -> PdfTotals {
     PdfTotals {
         carrier: carrier_total.map(format_money),
         supplement: format_money(recoverable_total),
-        revised: carrier_total.map(|amount| format_money(amount + recoverable_total)),
+        revised: carrier_total
+            .filter(|_| !snapshot.has_manual_grant)
+            .map(|amount| format_money(amount + recoverable_total)),
         payable_on_approval: format_money(recoverable_total - payable_on_completion_total),
-        payable_on_completion: format_money(payable_on_completion_total),
+        payable_on_completion: (!payable_on_completion_total.is_zero())
+            .then(|| format_money(payable_on_completion_total)),
     }
 }
 

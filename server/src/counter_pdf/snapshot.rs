@@ -9,7 +9,7 @@ use crate::error::ApiResult;
 use crate::photos::{self, PhotoRequirement};
 use crate::revisions::{self, Revision};
 use crate::state::AppState;
-use crate::{documents, roof_profiles};
+use crate::{comparisons, documents, roof_profiles};
 
 /// Everything that a PDF states, read at one instant.
 pub struct CounterSnapshot {
@@ -24,6 +24,8 @@ pub struct CounterSnapshot {
     pub photo_requirements: Vec<PhotoRequirement>,
     /// The latest supplement that was delivered.
     pub previous_revision: Option<Revision>,
+    /// Whether the carrier granted an amount that `estimate` may not include.
+    pub has_manual_grant: bool,
 }
 
 impl CounterSnapshot {
@@ -61,6 +63,7 @@ pub async fn load_snapshot(state: &AppState, claim_id: Uuid) -> ApiResult<Counte
         totals: counters::calculate_totals(&lines),
         photo_requirements: photos::list_requirements(&mut *transaction, claim_id, &lines).await?,
         previous_revision: revisions::find_latest_sent(&mut *transaction, claim_id).await?,
+        has_manual_grant: comparisons::has_manual_grant(&mut *transaction, claim_id).await?,
         estimate: estimate.unwrap_or_default(),
         claim,
         lines,

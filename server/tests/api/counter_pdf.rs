@@ -36,7 +36,7 @@ impl TestApp {
         self.client.get(&path).await.content
     }
 
-    async fn read_counter_pdf(&self, claim_id: &str, language: &str) -> String {
+    pub async fn read_counter_pdf(&self, claim_id: &str, language: &str) -> String {
         extract_pdf_pages(&self.download_counter_pdf(claim_id, language).await).join(" ")
     }
 }
@@ -156,6 +156,16 @@ async fn pdf_has_no_forbidden_wording_in_either_language(pool: PgPool) {
     for language in ["en", "es"] {
         assert_eq!(find_forbidden_wording(&app.read_counter_pdf(&claim_id, language).await), None);
     }
+}
+
+#[sqlx::test]
+async fn totals_omit_the_completion_amount_when_it_is_zero(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_opened_claim().await;
+
+    app.edit_counter_line(&claim_id, "permit", json!({ "included": false })).await.expect_success();
+
+    assert!(!app.read_counter_pdf(&claim_id, "en").await.contains("Payable on"));
 }
 
 #[sqlx::test]

@@ -174,3 +174,18 @@ async fn estimate_of_the_next_supplement_cannot_be_removed(pool: PgPool) {
 
     response.assert_error(409, "estimate_frozen");
 }
+
+#[sqlx::test]
+async fn pdf_omits_the_revised_total_after_a_line_is_marked_approved_by_hand(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let claim_id = app.create_revised_claim().await;
+    app.set_granted_quantity(&claim_id, "High roof", "28.4").await.expect_success();
+
+    app.start_next_supplement(&claim_id).await;
+
+    let text = app.read_counter_pdf(&claim_id, "en").await;
+    assert_eq!(
+        ["THIS SUPPLEMENT", "REVISED TOTAL"].map(|label| text.contains(label)),
+        [true, false]
+    );
+}
