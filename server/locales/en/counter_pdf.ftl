@@ -11,6 +11,7 @@ pdf-carrier = Carrier
 pdf-insured = Insured
 pdf-property = Property
 pdf-date_of_loss = Date of loss
+pdf-type_of_loss = { $text }
 pdf-roof = Roof
 pdf-roof_size = { $covering ->
         [three_tab] 3-tab, { $squares } SQ

@@ -24,6 +24,16 @@ pdf-carrier = Aseguradora
 pdf-insured = Asegurado
 pdf-property = Propiedad
 pdf-date_of_loss = Fecha del daño
+# $key is the estimate's $text in lower case, with only its letters.
+pdf-type_of_loss = { $key ->
+        [hail] Granizo
+        [wind] Viento
+        [windstorm] Viento
+        [windhail] Viento y granizo
+        [windandhail] Viento y granizo
+        [hurricane] Huracán
+       *[other] { $text }
+    }
 pdf-roof = Techo
 pdf-roof_size = { $covering ->
         [three_tab] Tres pestañas, { $squares } SQ

@@ -105,7 +105,7 @@ impl PdfText<'_> {
             },
             ("insured", estimate.insured_name.clone().or(claim.client_name.clone()), None),
             ("property", Some(street.to_owned()), Some(locality.to_owned())),
-            ("date_of_loss", date_of_loss, estimate.type_of_loss.clone()),
+            ("date_of_loss", date_of_loss, self.describe_loss()?),
             ("roof", roof_size, roof_shape),
         ];
         let mut facts = Vec::new();
@@ -115,6 +115,12 @@ impl PdfText<'_> {
             }
         }
         Ok(facts)
+    }
+
+    fn describe_loss(&self) -> ApiResult<Option<String>> {
+        let Some(text) = &self.snapshot.estimate.type_of_loss else { return Ok(None) };
+        let key = text.to_lowercase().replace(|character: char| !character.is_alphabetic(), "");
+        self.format_message("type_of_loss", &[("key", key.into()), ("text", text.into())]).map(Some)
     }
 
     /// Returns the covering with its area, and the pitch with the stories.

@@ -169,6 +169,15 @@ async fn totals_omit_the_completion_amount_when_it_is_zero(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn spanish_pdf_translates_the_cause_of_loss(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    let text = app.read_counter_pdf(&app.create_opened_claim().await, "es").await;
+
+    assert_contains_all(&text, &["Granizo"]);
+}
+
+#[sqlx::test]
 async fn markup_in_every_user_field_prints_as_text(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let claim_id = app.create_analyzed_claim().await;
