@@ -96,20 +96,20 @@ fn collect_coverages<'a>(pages: &'a [PageRows]) -> Vec<Coverage<'a>> {
 }
 
 fn sum_coverages(coverages: &[Coverage]) -> EstimateSummary {
-    let sum = |read: fn(&[Entry]) -> Option<Decimal>| {
+    let sum_field = |read: fn(&[Entry]) -> Option<Decimal>| {
         sum_amounts(coverages.iter().filter_map(|coverage| read(&coverage.entries)))
     };
     EstimateSummary {
         line_item_total: None,
-        subtotal_before_tax: sum(|entries| entries.first().map(|entry| entry.amount)),
-        overhead_and_profit: sum(sum_overhead_and_profit),
-        replacement_cost_value: sum(|entries| find_amount(entries, is_replacement_cost)),
-        deductible: sum(|entries| {
+        subtotal_before_tax: sum_field(|entries| entries.first().map(|entry| entry.amount)),
+        overhead_and_profit: sum_field(sum_overhead_and_profit),
+        replacement_cost_value: sum_field(|entries| find_amount(entries, is_replacement_cost)),
+        deductible: sum_field(|entries| {
             find_deduction(entries, |label| {
                 label.starts_with("less") && label.contains("deductible")
             })
         }),
-        recoverable_depreciation: sum(|entries| {
+        recoverable_depreciation: sum_field(|entries| {
             find_deduction(entries, |label| {
                 [
                     "totalrecoverabledepreciation",

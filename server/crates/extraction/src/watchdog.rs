@@ -13,8 +13,7 @@ const POLL_INTERVAL: Duration = Duration::from_millis(50);
 pub struct Watchdog(Sender<()>);
 
 impl Watchdog {
-    /// Restarts the timeout.
-    pub fn reset(&self) {
+    pub fn reset_timeout(&self) {
         // There is no receiver once the timeout has passed.
         self.0.send(()).ok();
     }

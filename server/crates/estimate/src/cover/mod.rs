@@ -37,10 +37,12 @@ pub fn read_cover(pages: &[PageRows]) -> Estimate {
 }
 
 fn find_claim_number(pages: &[&PageRows]) -> Option<String> {
-    let find = |labels| find_fields(pages, labels).find_map(|field| read_identifier(&field));
+    let find_identifier =
+        |labels| find_fields(pages, labels).find_map(|field| read_identifier(&field));
     // A member's claim is numbered by the member number and the loss report number.
-    find(CLAIM_NUMBER_LABELS)
-        .or_else(|| Some(format!("{}-{}", find(&["membernumber"])?, find(&["lrnumber"])?)))
+    find_identifier(CLAIM_NUMBER_LABELS).or_else(|| {
+        Some(format!("{}-{}", find_identifier(&["membernumber"])?, find_identifier(&["lrnumber"])?))
+    })
 }
 
 fn read_identifier(field: &Field) -> Option<String> {

@@ -43,7 +43,7 @@ fn repair_row(mut words: Vec<Word>) -> Vec<Word> {
 }
 
 fn normalize_punctuation(text: &str) -> String {
-    let normalize = |character| match character {
+    let normalize_character = |character| match character {
         '—' | '–' => '-',
         '’' => '\'',
         '”' => '"',
@@ -53,5 +53,5 @@ fn normalize_punctuation(text: &str) -> String {
     };
     // A long dash beside a word is a piece of a ruling, not a minus sign.
     let text = if text.chars().count() > 1 { text.trim_matches('—') } else { text };
-    text.trim_matches(NOISE_CHARACTERS).chars().map(normalize).collect()
+    text.trim_matches(NOISE_CHARACTERS).chars().map(normalize_character).collect()
 }

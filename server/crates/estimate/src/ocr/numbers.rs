@@ -31,7 +31,7 @@ pub fn repair_numbers(mut words: Vec<Word>) -> Vec<Word> {
 
 /// Replaces the characters that resemble a digit.
 pub fn convert_to_digits(text: &str) -> String {
-    let convert = |character| match character {
+    let convert_character = |character| match character {
         'O' | 'o' | 'Q' => '0',
         'l' | 'I' | 'i' | 'L' | 't' | '|' | '!' | ']' | '[' => '1',
         'Z' => '2',
@@ -40,7 +40,7 @@ pub fn convert_to_digits(text: &str) -> String {
         'B' => '8',
         _ => character,
     };
-    text.chars().map(convert).collect()
+    text.chars().map(convert_character).collect()
 }
 
 /// Returns `None` unless `text` has the shape of a number with two decimals.

@@ -87,10 +87,10 @@ fn index_by_shape(words: &'static str) -> HashMap<String, &'static str> {
 }
 
 fn reduce_to_shape(text: &str) -> String {
-    let reduce = |character| {
+    let reduce_character = |character| {
         let lookalike = LOOKALIKES.iter().find(|(group, _)| group.contains(character));
         lookalike.map_or(character, |&(_, letter)| letter)
     };
-    let shape: String = text.to_lowercase().chars().map(reduce).collect();
+    let shape: String = text.to_lowercase().chars().map(reduce_character).collect();
     shape.replace("rn", "m").replace("rl", "n").replace("utt", "uu")
 }

@@ -62,7 +62,7 @@ pub fn assign_amounts(amounts: &[Amount], quantity: Decimal, header: &Header) ->
         Pricing::Extended => (1, Decimal::ONE),
         Pricing::TotalOnly => (0, Decimal::ZERO),
     };
-    let split = |(price_count, markup_count): (usize, usize)| {
+    let split_columns = |(price_count, markup_count): (usize, usize)| {
         let &Amount { value: total, span } = amounts.get(price_count + markup_count)?;
         let price = sum_values(&amounts[..price_count]);
         let tax_and_markup = sum_values(&amounts[price_count..][..markup_count]);
@@ -81,9 +81,11 @@ pub fn assign_amounts(amounts: &[Amount], quantity: Decimal, header: &Header) ->
     };
     list_column_counts(declared_price_count, header.markup_count)
         .into_iter()
-        .filter_map(split)
+        .filter_map(split_columns)
         .find(|line| line.is_verified)
-        .or_else(|| split(count_columns_by_position(amounts, declared_price_count, header)?))
+        .or_else(|| {
+            split_columns(count_columns_by_position(amounts, declared_price_count, header)?)
+        })
         .unwrap_or_else(|| {
             let price =
                 amounts.first().filter(|_| matches!(header.pricing, Pricing::PerUnit { .. }));

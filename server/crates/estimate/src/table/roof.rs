@@ -14,7 +14,7 @@ pub fn read_roof_block(rows: &[&Row]) -> Option<RoofBlock> {
     // Area totals repeat the labels, summed over damaged and undamaged roofs.
     let is_area_total = |row: &&Row| starts_with_any(&row.key, &["areatotals", GRAND_TOTAL_KEY]);
     let rows = rows.split(is_area_total).next()?;
-    let find = |xactimate_key: &str, symbility_keys: &[&str]| {
+    let find_measurement = |xactimate_key: &str, symbility_keys: &[&str]| {
         rows.iter().find_map(|row| find_value_before(row, xactimate_key)).or_else(|| {
             let mut block = rows.iter().skip_while(|row| !row.key.contains("roofarea"));
             block.find_map(|row| find_value_after(row, symbility_keys))
@@ -22,12 +22,12 @@ pub fn read_roof_block(rows: &[&Row]) -> Option<RoofBlock> {
     };
     Some(RoofBlock {
         section: Vec::new(),
-        squares: Some(find("numberofsquares", &["squares"])?),
-        perimeter_lf: find("totalperimeterlength", &["perimeter"]),
-        eave_lf: find("totaleavelength", &["eave", "eaves"]),
-        ridge_lf: find("totalridgelength", &["ridge", "ridges"]),
-        hip_lf: find("totalhiplength", &["hip", "hips"]),
-        valley_lf: find("totalvalleylength", &["valley", "valleys"]),
+        squares: Some(find_measurement("numberofsquares", &["squares"])?),
+        perimeter_lf: find_measurement("totalperimeterlength", &["perimeter"]),
+        eave_lf: find_measurement("totaleavelength", &["eave", "eaves"]),
+        ridge_lf: find_measurement("totalridgelength", &["ridge", "ridges"]),
+        hip_lf: find_measurement("totalhiplength", &["hip", "hips"]),
+        valley_lf: find_measurement("totalvalleylength", &["valley", "valleys"]),
     })
 }
 

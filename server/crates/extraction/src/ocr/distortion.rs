@@ -38,9 +38,10 @@ pub fn measure_distortion(points: &[Point], size: Size) -> Distortion {
     });
     let mut best = select_best(grid, points, size, GRID_STEP_PIXELS);
     for step in successors(Some(GRID_STEP_PIXELS), |step| (*step > 1.0).then_some(step / 2.0)) {
-        let select = |candidates: Vec<_>| select_best(candidates, points, size, step.max(2.0));
-        best = select(vec![best.coefficients]);
-        while let neighbor = select(best.coefficients.list_neighbors(step))
+        let select_candidate =
+            |candidates: Vec<_>| select_best(candidates, points, size, step.max(2.0));
+        best = select_candidate(vec![best.coefficients]);
+        while let neighbor = select_candidate(best.coefficients.list_neighbors(step))
             && neighbor.alignment > best.alignment
         {
             best = neighbor;
@@ -83,12 +84,14 @@ impl Coefficients {
     }
 
     fn list_neighbors(self, step: f64) -> Vec<Self> {
-        let adjust = |index: usize, change: f64| {
+        let adjust_coefficient = |index: usize, change: f64| {
             let mut neighbor = self;
             neighbor.0[index] += change;
             neighbor
         };
-        (0..self.0.len()).flat_map(|index| [adjust(index, -step), adjust(index, step)]).collect()
+        (0..self.0.len())
+            .flat_map(|index| [adjust_coefficient(index, -step), adjust_coefficient(index, step)])
+            .collect()
     }
 }
 
@@ -103,11 +106,11 @@ fn select_best(
     size: Size,
     bin_height: f64,
 ) -> Distortion {
-    let measure = |coefficients| Distortion {
+    let measure_candidate = |coefficients| Distortion {
         coefficients,
         alignment: measure_alignment(coefficients, points, size, bin_height),
     };
-    let distortions = candidates.into_iter().map(measure);
+    let distortions = candidates.into_iter().map(measure_candidate);
     distortions.max_by(|a, b| a.alignment.total_cmp(&b.alignment)).unwrap_or_default()
 }
 

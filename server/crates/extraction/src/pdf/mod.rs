@@ -93,7 +93,7 @@ fn extract_chunk(
             pixel_size: device.pixel_size.filter(|_| !device.has_outlines),
         });
         pages.push(ExtractedPage { page, scan });
-        watchdog.reset();
+        watchdog.reset_timeout();
     }
     Ok(pages)
 }
