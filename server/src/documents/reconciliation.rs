@@ -2,7 +2,9 @@
 
 use std::collections::BTreeSet;
 
-use estimate::{Estimate, EstimateLine, UnreconciledSection};
+use estimate::{
+    Estimate, EstimateLine, UnreconciledSection, are_lines_reconciled, sum_counted_lines,
+};
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -59,16 +61,11 @@ impl Reconciliation {
 
 /// Gives the parsed `estimate` its current `lines`, and reconciles it again.
 pub fn replace_lines(mut estimate: Estimate, lines: Vec<EstimateLine>) -> Estimate {
-    let is_reconciled = estimate.summary.line_item_total == Some(sum_counted_lines(&lines))
-        && !lines.iter().any(|line| line.is_unverified);
+    let is_reconciled = are_lines_reconciled(&lines, estimate.summary.line_item_total);
     estimate
         .unreconciled_sections
         .retain(|section| !is_reconciled && !calculate_shortfall(section, &lines).is_zero());
     Estimate { lines, is_reconciled, ..estimate }
-}
-
-pub fn sum_counted_lines<'a>(lines: impl IntoIterator<Item = &'a EstimateLine>) -> Decimal {
-    lines.into_iter().filter(|line| line.counted_in_total).filter_map(|line| line.total).sum()
 }
 
 /// Reads `3a` as 3.

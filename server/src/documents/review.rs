@@ -1,6 +1,6 @@
 //! What was read from an estimate, arranged for the contractor to check against the paper.
 
-use estimate::{Estimate, EstimateSummary};
+use estimate::{Estimate, EstimateSummary, sum_counted_lines};
 use rust_decimal::Decimal;
 use serde::Serialize;
 use sqlx::PgConnection;
@@ -11,7 +11,6 @@ use uuid::Uuid;
 use super::loading::{load_document, load_estimate};
 use super::model::{Document, StoredEstimateLine};
 use super::queries;
-use super::reconciliation::sum_counted_lines;
 use crate::error::{ApiError, ApiResult};
 
 #[derive(Serialize, ToSchema)]

@@ -5,7 +5,9 @@ use std::borrow::Cow;
 use crate::cover::read_cover;
 use crate::layout::{PageRows, Row, group_rows, remove_guide_pages};
 use crate::ocr::repair_page;
-use crate::reconciliation::{find_line_item_total, find_unreconciled_section, sum_counted_lines};
+use crate::reconciliation::{
+    are_lines_reconciled, find_line_item_total, find_unreconciled_section,
+};
 use crate::report::read_report;
 use crate::summary::read_summary;
 use crate::table::{read_grand_total_roof, read_item_table};
@@ -34,10 +36,7 @@ pub fn group_pages<'a>(pages: &'a [Cow<Page>]) -> Vec<PageRows<'a>> {
 
 fn read_estimate(pages: &[PageRows]) -> Option<Estimate> {
     let table = read_item_table(pages)?;
-    let mut estimate = Estimate { summary: read_summary(pages), ..read_cover(pages) };
-    if is_own_supplement(&estimate, &pages.first()?.rows) {
-        return None;
-    }
+    let mut estimate = read_cover(pages);
     for section in table.sections {
         estimate.unreconciled_sections.extend(find_unreconciled_section(&section));
         let path = section.path;
@@ -50,13 +49,16 @@ fn read_estimate(pages: &[PageRows]) -> Option<Estimate> {
             estimate.lines.push(line);
         }
     }
+    estimate.summary = read_summary(pages, &estimate.lines);
+    if is_own_supplement(&estimate, &pages.first()?.rows) {
+        return None;
+    }
     if estimate.roofs.is_empty() {
         estimate.roofs.extend(read_grand_total_roof(pages, &estimate.lines));
     }
     let total = table.total.or_else(|| find_line_item_total(&estimate.lines, &estimate.summary));
     estimate.summary.line_item_total = total;
-    estimate.is_reconciled = total == Some(sum_counted_lines(&estimate.lines))
-        && !estimate.lines.iter().any(|line| line.is_unverified);
+    estimate.is_reconciled = are_lines_reconciled(&estimate.lines, total);
     Some(estimate)
 }
 

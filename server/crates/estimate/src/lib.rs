@@ -21,3 +21,4 @@ pub use layout::find_median;
 pub use model::*;
 pub use page::{Page, TextSource, Word};
 pub use readings::{find_doubtful_pages, merge_reading};
+pub use reconciliation::{are_lines_reconciled, sum_counted_lines};

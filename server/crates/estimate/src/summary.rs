@@ -1,14 +1,18 @@
 //! Reads the summary amounts and sums them over coverages.
 
+use std::collections::HashSet;
 use std::mem;
 
 use rust_decimal::Decimal;
 
-use crate::EstimateSummary;
 use crate::layout::{MIN_STAMP_SIZE_RATIO, PageRows, Row, iterate_rows};
 use crate::number::{parse_amount, sum_amounts};
+use crate::reconciliation::{sum_counted_lines, sum_tax_and_markup};
 use crate::text::{contains_any, starts_with_any, to_key};
+use crate::{EstimateLine, EstimateSummary};
 
+/// Of one version of an estimate. A policy has fewer.
+const MAX_COVERAGE_COUNT: usize = 10;
 /// The first label of an Xactimate summary and of a payment worksheet.
 const COVERAGE_START_LABELS: &[&str] = &["lineitemtotal", "estimatetotal"];
 const SYMBILITY_COST_LABELS: &[&str] = &[
@@ -32,13 +36,13 @@ struct Coverage<'a> {
 }
 
 /// Leaves `line_item_total` empty: it belongs to the item table.
-pub fn read_summary(pages: &[PageRows]) -> EstimateSummary {
+pub fn read_summary(pages: &[PageRows], lines: &[EstimateLine]) -> EstimateSummary {
     let entries: Vec<Entry> = iterate_rows(pages).flat_map(read_entries).collect();
     let coverages = collect_coverages(pages);
     let mut summary = if coverages.is_empty() {
         read_symbility_summary(&entries)
     } else {
-        sum_coverages(&coverages)
+        sum_coverages(select_version(&coverages, lines))
     };
     summary.deductible =
         summary.deductible.or_else(|| find_deduction(&entries, |label| label == "deductible"));
@@ -93,6 +97,26 @@ fn collect_coverages<'a>(pages: &'a [PageRows]) -> Vec<Coverage<'a>> {
         }
     }
     coverages
+}
+
+/// A file with two versions of an estimate repeats a coverage's title. Only the adjacent coverages
+/// that add up to `lines` then belong to the version that was read.
+fn select_version<'a>(coverages: &'a [Coverage<'a>], lines: &[EstimateLine]) -> &'a [Coverage<'a>] {
+    let titles: HashSet<&str> = coverages.iter().map(|coverage| coverage.title).collect();
+    if titles.len() == coverages.len() {
+        return coverages;
+    }
+    let total = sum_counted_lines(lines);
+    let matches_lines = |candidates: &&[Coverage]| {
+        let summary = sum_coverages(candidates);
+        summary.replacement_cost_value == Some(total)
+            || summary.subtotal_before_tax == Some(total - sum_tax_and_markup(lines))
+    };
+    (1..=MAX_COVERAGE_COUNT)
+        .rev()
+        .flat_map(|count| coverages.windows(count))
+        .find(matches_lines)
+        .unwrap_or(coverages)
 }
 
 fn sum_coverages(coverages: &[Coverage]) -> EstimateSummary {

@@ -152,3 +152,26 @@ fn stamp_across_a_row_is_not_part_of_its_label() {
 
     assert_eq!(estimate.summary.recoverable_depreciation, Some(dec!(50)));
 }
+
+#[test]
+fn summary_of_another_version_in_the_same_file_is_excluded() {
+    let estimate = parse_estimate(&[
+        TABLE,
+        "
+ Summary for Dwelling
+ Line Item Total                 300.00
+ Replacement Cost Value         $306.00",
+        "
+ DESCRIPTION                  QUANTITY  UNIT PRICE    TAX       RCV   DEPREC.       ACV
+ 1. Drip edge                120.00 LF        3.00   7.00    367.00   (50.00)    317.00
+ 2. Valley metal              10.00 LF        7.00   1.00     71.00   (10.00)     61.00
+ Totals: Roof                                        8.00    438.00     60.00    378.00
+ Line Item Totals: BRAMWELL                          8.00    438.00     60.00    378.00",
+        "
+ Summary for Dwelling
+ Line Item Total                 430.00
+ Replacement Cost Value         $438.00",
+    ]);
+
+    assert_eq!(estimate.summary.replacement_cost_value, Some(dec!(438)));
+}
