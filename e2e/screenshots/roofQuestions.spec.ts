@@ -22,9 +22,13 @@ test('questions of the extra items', async ({ app, api, page }) => {
   await createAnalyzedClaim(api, LONG_CLAIM);
   await app.loadClaim('RoofQuestions');
   await app.pressButton(t('roofQuestions:extraItems'));
-  for (const field of ['headwall_lf', 'coordinated_trades'] as const) {
+  const states = [
+    ['roof-extra-length', 'headwall_lf'],
+    ['roof-extra-trades', 'coordinated_trades'],
+  ] as const;
+  for (const [stateName, field] of states) {
     await page.getByRole('checkbox', { name: t(`roofQuestions:fields.${field}.label`) }).click();
-    await app.captureState(`roof-${field}`, t(`roofQuestions:fields.${field}.hint`));
+    await app.captureState(stateName, t(`roofQuestions:fields.${field}.hint`));
   }
 });
 
