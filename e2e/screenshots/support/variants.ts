@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -7,29 +7,36 @@ const MAX_TEXT_METRIC = 46;
 /** The widths that `TextColumn` and `TypedQuestion` multiply by `fontScale`, in pixels. */
 const SCALED_WIDTHS = [104, 124];
 
-/** The last variant is the default one, in which the scenario continues. */
+/** The first variant is the default one, in which the scenario continues. */
 const VARIANTS = [
+  { name: '390-light', viewport: REGULAR_VIEWPORT, colorScheme: 'light', fontScale: 1 },
   { name: '390-dark', viewport: REGULAR_VIEWPORT, colorScheme: 'dark', fontScale: 1 },
   { name: '320-dark', viewport: SMALL_VIEWPORT, colorScheme: 'dark', fontScale: 1 },
   { name: '320-light', viewport: SMALL_VIEWPORT, colorScheme: 'light', fontScale: 1 },
   { name: '390-text-200', viewport: REGULAR_VIEWPORT, colorScheme: 'light', fontScale: 2 },
   { name: '390-text-150', viewport: REGULAR_VIEWPORT, colorScheme: 'light', fontScale: 1.5 },
-  { name: '390-light', viewport: REGULAR_VIEWPORT, colorScheme: 'light', fontScale: 1 },
 ] as const;
+
+type Variant = (typeof VARIANTS)[number];
 
 /** Writes `build/screenshots/<language>-<variant>/<stateName>.png`, each with `element` in view. */
 export async function captureVariants(element: Locator, language: string, stateName: string) {
   const page = element.page();
-  for (const { name, viewport, colorScheme, fontScale } of VARIANTS) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(applyStyleSheet, buildFontScaleCss(fontScale));
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
     await element.scrollIntoViewIfNeeded();
     await page.screenshot({
-      path: `build/screenshots/${language}-${name}/${stateName}.png`,
+      path: `build/screenshots/${language}-${variant.name}/${stateName}.png`,
       animations: 'disabled',
     });
   }
+  await applyVariant(page, VARIANTS[0]);
+}
+
+async function applyVariant(page: Page, { viewport, colorScheme, fontScale }: Variant) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(applyStyleSheet, buildFontScaleCss(fontScale));
 }
 
 /** Imitates the system's text size and the limits that `Text` sets, which the preview ignores. */
