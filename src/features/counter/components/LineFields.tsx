@@ -27,7 +27,14 @@ export function LineFields({ editor }: { editor: LineEditor }) {
       />
       <AmountFields editor={editor} />
       {editor.canSavePrice && <ToggleField editor={editor} name="save_price" />}
-      {editor.isQuantityEdited && <Notice tone="warning" title={t('editor.quantityEdited')} />}
+      {editor.isQuantityEdited && (
+        <Notice
+          tone={editor.hasOwnWording ? 'warning' : 'info'}
+          title={t(
+            editor.hasOwnWording ? 'editor.checkJustification' : 'editor.justificationUpdates',
+          )}
+        />
+      )}
       <FormTextField
         key={`justification.${language}`}
         control={form.control}
@@ -59,7 +66,7 @@ function AmountFields({ editor: { form, isManual } }: { editor: LineEditor }) {
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        <View className="min-w-32 max-w-full grow">
+        <View className="min-w-[47%] max-w-full grow">
           <FormTextField
             {...numberProps}
             name="quantity"
@@ -67,7 +74,7 @@ function AmountFields({ editor: { form, isManual } }: { editor: LineEditor }) {
             unit={unit}
           />
         </View>
-        <View className="min-w-32 max-w-full grow">
+        <View className="min-w-[47%] max-w-full grow">
           <FormTextField
             {...numberProps}
             name="unit_price"

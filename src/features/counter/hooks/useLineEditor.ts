@@ -68,6 +68,10 @@ export function useLineEditor(claimId: string, line: CounterLine | undefined, on
     setLanguage,
     canSavePrice: Boolean(line?.price_key && (dirtyFields.unit_price || dirtyFields.save_price)),
     isQuantityEdited: Boolean(line && dirtyFields.quantity),
+    // The server updates a generated justification, and never one that the contractor wrote.
+    hasOwnWording: Boolean(
+      isManual || line?.edited_languages.length || dirtyFields.justification?.[language],
+    ),
     hasUnsavedInput: isDirty,
     errorMessage: saving.error ? getErrorMessage(saving.error) : undefined,
     isSaving: saving.isPending,

@@ -164,6 +164,22 @@ test('refused wording is shown with the typed text still in place', async () => 
   expect(screen.getByLabelText('Justification')).toHaveDisplayValue('We demand it.');
 });
 
+test('a changed quantity announces an update of the generated justification', async () => {
+  await renderEditor();
+
+  await typeInto('Quantity to add', '260');
+
+  expect(screen.getByText(/^We’ll update the justification/)).toBeOnTheScreen();
+});
+
+test('a changed quantity asks to check an edited justification', async () => {
+  await renderEditor({ edited_languages: ['en'] });
+
+  await typeInto('Quantity to add', '260');
+
+  expect(screen.getByText(/^Make sure the justification matches/)).toBeOnTheScreen();
+});
+
 test('a quantity of 0 is refused beside its field', async () => {
   await renderEditor();
   await typeInto('Quantity to add', '0');
