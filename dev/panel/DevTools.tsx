@@ -44,15 +44,12 @@ export function DevTools() {
 
 function DevButton({ label, onPress }: { label: string; onPress(): void }) {
   return (
-    <Pressable
-      role="button"
-      hitSlop={12}
-      onPress={onPress}
-      className="rounded-b-input bg-warning-fill px-3 active:opacity-70"
-    >
-      <Text variant="chip" color="warning">
-        {label}
-      </Text>
+    <Pressable role="button" onPress={onPress} className="min-h-11 min-w-11 active:opacity-70">
+      <View className="rounded-b-input bg-warning-fill px-3">
+        <Text variant="chip" color="warning">
+          {label}
+        </Text>
+      </View>
     </Pressable>
   );
 }

@@ -120,6 +120,9 @@ test('delivery', async ({ app, api, page }) => {
       Object.assign(revision, changes);
     });
     await app.loadClaim('Send');
+    if (titleKey.startsWith('send:failure')) {
+      await page.locator('canvas').waitFor();
+    }
     await app.captureState(stateName, t(titleKey));
   }
 });

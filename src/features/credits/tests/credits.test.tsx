@@ -34,10 +34,10 @@ beforeEach(() => {
   stubResponse('POST', '/purchases', buildPurchase());
 });
 
-test('a pack shows its price per claim', async () => {
+test('a pack shows its price per credit', async () => {
   await renderCredits();
 
-  expect(await screen.findByText('$24.00 a claim')).toBeOnTheScreen();
+  expect(await screen.findByText('$24.00 each')).toBeOnTheScreen();
 });
 
 test('the history lists refunds, spends and purchases', async () => {

@@ -6,7 +6,7 @@ import { PhotoPicker } from './PhotoPicker';
 import { formatMoney } from '../../../shared/format';
 import { getCurrentLanguage } from '../../../shared/i18n';
 import type { LocalFile } from '../../../shared/services';
-import { Badge, Button, Card, Notice, Text } from '../../../shared/ui';
+import { Badge, Button, Card, Notice, Text, TextColumn } from '../../../shared/ui';
 import type { ShotEntry } from '../domain/shotList';
 
 interface ShotCardProps {
@@ -23,9 +23,11 @@ export function ShotCard({ entry, onPick, onDismissRefusal }: ShotCardProps) {
     <Card>
       <View className="gap-1">
         <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
-          <Text role="heading" variant="title" className="shrink grow basis-44">
-            {entry.label[language]}
-          </Text>
+          <TextColumn>
+            <Text role="heading" variant="title">
+              {entry.label[language]}
+            </Text>
+          </TextColumn>
           <View accessible aria-label={t('supportedTotal', { amount })}>
             <Badge label={amount} />
           </View>

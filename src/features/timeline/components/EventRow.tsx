@@ -14,7 +14,7 @@ import { Pressable, View } from 'react-native';
 import type { TimelineEvent } from '../../../shared/api';
 import { formatDate } from '../../../shared/format';
 import type { Tone } from '../../../shared/theme/tones';
-import { Icon, IconTile, Text } from '../../../shared/ui';
+import { Icon, IconTile, Text, TextColumn } from '../../../shared/ui';
 import { getEventTitle, listEventDetails, type EventDetail } from '../domain/eventText';
 
 const APPEARANCES: Record<TimelineEvent['type'], { icon: LucideIcon; tone: Tone }> = {
@@ -74,20 +74,13 @@ export function EventRow({ event, onPress }: EventRowProps) {
 
 function DetailLine({ text, amount, maxLineCount }: EventDetail) {
   return (
-    <View className="flex-row flex-wrap gap-x-3">
-      <Text
-        variant="secondary"
-        color="muted-foreground"
-        numberOfLines={maxLineCount}
-        className="max-w-full"
-      >
-        {text}
-      </Text>
-      {amount ? (
-        <Text variant="secondary" className="grow text-right">
-          {amount}
+    <View className="flex-row flex-wrap justify-end gap-x-3">
+      <TextColumn>
+        <Text variant="secondary" color="muted-foreground" numberOfLines={maxLineCount}>
+          {text}
         </Text>
-      ) : null}
+      </TextColumn>
+      {amount ? <Text variant="secondary">{amount}</Text> : null}
     </View>
   );
 }

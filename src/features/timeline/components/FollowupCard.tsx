@@ -2,9 +2,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 
-import { MailCard } from './MailCard';
+import { FollowupSheet } from './FollowupSheet';
 import type { Claim } from '../../../shared/api';
-import { Button, Card, Notice, QueryView, Sheet } from '../../../shared/ui';
+import { Button, Card, Notice } from '../../../shared/ui';
 import { useFollowupCard } from '../hooks/useFollowupCard';
 
 export function FollowupCard({ claim }: { claim: Claim }) {
@@ -27,32 +27,7 @@ export function FollowupCard({ claim }: { claim: Claim }) {
         isPending={model.pendingChannel === 'external'}
         onPress={model.recordExternalFollowup}
       />
-      {model.sheet.isOpen && (
-        <Sheet
-          title={t('followup.review')}
-          footer={
-            <Button
-              label={t('followup.send')}
-              isDisabled={!model.draftQuery.data}
-              isPending={model.pendingChannel === 'email'}
-              onPress={model.sendFollowup}
-            />
-          }
-          onClose={model.sheet.close}
-        >
-          <QueryView query={model.draftQuery}>
-            {draft =>
-              draft && (
-                <MailCard
-                  subject={draft.subject}
-                  addressLine={t('mail.to', { address: draft.recipient })}
-                  text={draft.text}
-                />
-              )
-            }
-          </QueryView>
-        </Sheet>
-      )}
+      {model.sheet.isOpen && <FollowupSheet model={model} />}
     </Card>
   );
 }

@@ -115,7 +115,7 @@ test.each([
   paths.forEach(path => stubResponse('PUT', path, undefined));
   await renderClaimTab({ ...CLAIM, status: 'partially_approved' }, 'Timeline');
 
-  await pressButton(`All 2 unmarked lines: ${label}`);
+  await pressButton(`Mark the 2 left as: ${label}`);
 
   const expectedBody = { quantity: expectedQuantity };
   await waitFor(() =>
