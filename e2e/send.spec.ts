@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { showClaimTab } from './support/claims';
 import { getCounter } from './support/counter';
+import { chooseFiles, downloadSample } from './support/documents';
 import { createUniqueEmail, expect, test } from './support/fixtures';
 import { createSendableClaim, extractPdfText, readMailedPdf } from './support/sending';
 
@@ -71,4 +72,20 @@ test('a photo taken without a signal survives a reload and reaches the sent PDF'
 
   await expect(page.getByRole('heading', { name: 'Counter sent' })).toBeVisible();
   expect(await readMailedPdf(api, recipient)).toContain('Photo 1. Valley with tape measure');
+});
+
+test('a counter whose estimate was removed can be sent after a new upload', async ({
+  page,
+  api,
+}) => {
+  const claim = await createSendableClaim(api);
+  await api.delete(`claims/${claim.id}/documents/${claim.baseline_document_id}`);
+  await showClaimTab(page, 'Send');
+
+  await page.getByRole('button', { name: 'Add the estimate' }).click();
+  await page.getByRole('button', { name: 'Upload PDF' }).last().click();
+  await chooseFiles(page, 'Choose a file', await downloadSample(api, 'estimate'));
+  await page.getByRole('tab', { name: 'Send' }).click();
+
+  await expect(page.getByRole('button', { name: 'Send $4,391.20 counter' })).toBeVisible();
 });
