@@ -85,6 +85,12 @@ strong {
   flex: 1;
   font-weight: 600;
 }
+header {
+  flex-wrap: wrap;
+}
+header strong {
+  flex-basis: 10rem;
+}
 time {
   white-space: nowrap;
 }
@@ -169,6 +175,7 @@ progress::-moz-progress-bar {
   border-radius: 12px;
   background: var(--info-fill);
   color: var(--info);
+  font-size: 16px;
   font-weight: 700;
 }
 .thumbnail,
