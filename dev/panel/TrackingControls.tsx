@@ -10,9 +10,12 @@ const JOB_DELAY_MS = 1000;
 
 export function TrackingControls() {
   const queryClient = useQueryClient();
+  // The claim that was sent last has the latest reminder.
   const [latestSentClaim] = (useClaimsQuery().data?.claims ?? [])
-    .filter(claim => claim.sent_at !== null)
-    .sort((first, second) => Date.parse(second.sent_at!) - Date.parse(first.sent_at!));
+    .filter(claim => claim.next_reminder_at !== null)
+    .sort(
+      (first, second) => Date.parse(second.next_reminder_at!) - Date.parse(first.next_reminder_at!),
+    );
   const command = useMutation({
     async mutationFn(request: { url: string; data: object }) {
       await sendRequest({ method: 'POST', ...request });

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { getClaimQueryOptions, useClaimsQuery } from '../features/claims';
 import { getCounterQueryOptions } from '../features/counter';
 import { getPhotosQueryOptions } from '../features/photos';
-import type { Claim } from '../shared/api';
+import type { ClaimSummary } from '../shared/api';
 
 const UNCHANGED_CLAIM_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 
@@ -21,12 +21,16 @@ export function useOfflinePrefetch() {
   }, [queryClient, syncedClaims]);
 }
 
-function isInProgress(claim: Claim): boolean {
+function isInProgress(claim: ClaimSummary): boolean {
   return claim.opened_at !== null && claim.status !== 'closed';
 }
 
 /** One claim at a time, so that the screen's own requests do not wait for a connection slot. */
-async function prefetchClaims(queryClient: QueryClient, claims: Claim[], signal: AbortSignal) {
+async function prefetchClaims(
+  queryClient: QueryClient,
+  claims: ClaimSummary[],
+  signal: AbortSignal,
+) {
   for (const claim of claims) {
     if (signal.aborted) {
       return;
@@ -35,7 +39,7 @@ async function prefetchClaims(queryClient: QueryClient, claims: Claim[], signal:
   }
 }
 
-async function prefetchClaim(queryClient: QueryClient, claim: Claim) {
+async function prefetchClaim(queryClient: QueryClient, claim: ClaimSummary) {
   const counterOptions = getCounterQueryOptions(claim.id);
   const storedTotal = queryClient.getQueryData(counterOptions.queryKey)?.recoverable_total;
   const isUnchanged = Number(storedTotal) === Number(claim.recoverable_total);

@@ -9,7 +9,7 @@ use utoipa::ToSchema;
 use super::queries;
 use crate::claims::{Claim, ClaimStatus};
 use crate::counters::{self, CounterLine};
-use crate::documents::{self, CheckedEstimate};
+use crate::documents::{self, EstimateOverview};
 use crate::error::ApiResult;
 
 /// Covers the included lines only.
@@ -50,13 +50,13 @@ pub async fn summarize_findings(
 ) -> ApiResult<Findings> {
     let lines = counters::list_lines(connection, claim.id).await?;
     let totals = counters::calculate_totals(&lines);
-    let baseline = load_checked_baseline(connection, claim).await?;
+    let baseline = load_baseline_overview(connection, claim).await?;
     Ok(Findings {
         finding_count: totals.included_count,
         categories: count_categories(&lines),
         recoverable_total: totals.recoverable_total,
         blocker: classify_blocker(connection, claim, baseline.as_ref()).await?,
-        carrier_total: baseline.and_then(|checked| checked.estimate.summary.replacement_cost_value),
+        carrier_total: baseline.and_then(|overview| overview.replacement_cost_value),
     })
 }
 
@@ -64,16 +64,16 @@ pub async fn find_blocker(
     connection: &mut PgConnection,
     claim: &Claim,
 ) -> ApiResult<Option<AnalysisBlocker>> {
-    let baseline = load_checked_baseline(connection, claim).await?;
+    let baseline = load_baseline_overview(connection, claim).await?;
     classify_blocker(connection, claim, baseline.as_ref()).await
 }
 
-async fn load_checked_baseline(
+async fn load_baseline_overview(
     connection: &mut PgConnection,
     claim: &Claim,
-) -> sqlx::Result<Option<CheckedEstimate>> {
+) -> sqlx::Result<Option<EstimateOverview>> {
     match claim.baseline_document_id {
-        Some(document_id) => documents::load_checked_estimate(connection, document_id).await,
+        Some(document_id) => documents::load_estimate_overview(connection, document_id).await,
         None => Ok(None),
     }
 }
@@ -81,7 +81,7 @@ async fn load_checked_baseline(
 async fn classify_blocker(
     connection: &mut PgConnection,
     claim: &Claim,
-    baseline: Option<&CheckedEstimate>,
+    baseline: Option<&EstimateOverview>,
 ) -> ApiResult<Option<AnalysisBlocker>> {
     use AnalysisBlocker::*;
 

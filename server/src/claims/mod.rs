@@ -2,6 +2,7 @@
 
 mod extractors;
 mod inbound_email;
+mod list;
 mod model;
 mod queries;
 mod routes;

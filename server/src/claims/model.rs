@@ -1,6 +1,5 @@
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
-use supplement::sum_amounts;
 use time::OffsetDateTime;
 use time::serde::rfc3339;
 use utoipa::ToSchema;
@@ -80,32 +79,6 @@ impl Claim {
     /// Closing a claim does not undo its outcome.
     pub fn get_status_before_closing(&self) -> ClaimStatus {
         if self.status == ClaimStatus::Closed { self.previous_status } else { self.status }
-    }
-
-    fn get_outstanding_total(&self) -> Decimal {
-        match self.status {
-            ClaimStatus::Approved | ClaimStatus::Denied | ClaimStatus::Closed => Decimal::ZERO,
-            _ => self.ungranted_total.unwrap_or(self.recoverable_total),
-        }
-    }
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct ClaimList {
-    /// Those that need action first, then newest first.
-    claims: Vec<Claim>,
-    /// Still to recover, over the claims that are not approved, denied or closed.
-    outstanding_total: Decimal,
-    approved_total: Decimal,
-}
-
-impl ClaimList {
-    pub fn new(claims: Vec<Claim>) -> Self {
-        Self {
-            outstanding_total: sum_amounts(claims.iter().map(Claim::get_outstanding_total)),
-            approved_total: sum_amounts(claims.iter().map(|claim| claim.approved_total)),
-            claims,
-        }
     }
 }
 

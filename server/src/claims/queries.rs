@@ -3,6 +3,7 @@ use time::OffsetDateTime;
 use uuid::Uuid;
 
 use super::Claim;
+use super::list::ClaimSummary;
 
 #[derive(PartialEq)]
 pub enum ClaimAccess {
@@ -82,10 +83,17 @@ pub async fn has_roof_profile(executor: impl PgExecutor<'_>, claim_id: Uuid) -> 
     .await
 }
 
-pub async fn list_claims(executor: impl PgExecutor<'_>, user_id: Uuid) -> Result<Vec<Claim>> {
+pub async fn list_claims(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+) -> Result<Vec<ClaimSummary>> {
     query_as!(
-        Claim,
-        "select * from claims where user_id = $1
+        ClaimSummary,
+        "select id, address, client_name, carrier_name, claim_number, baseline_document_id, status,
+                finding_count, recoverable_total, ungranted_total, approved_total,
+                collectible_total, has_unread_reply, has_due_followup, opened_at, next_reminder_at,
+                job_completed_at, next_collection_reminder_at, created_at
+         from claims where user_id = $1
          order by (has_unread_reply or has_due_followup
                    or next_collection_reminder_at is not null) desc,
                   created_at desc",

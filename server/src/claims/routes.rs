@@ -2,8 +2,9 @@ use actix_web::web::{Data, Json};
 use actix_web::{HttpResponse, delete, get, patch, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::model::{Claim, ClaimDetail, ClaimInput, ClaimList};
-use super::{ClaimPath, OwnedClaim, queries, service};
+use super::list::ClaimList;
+use super::model::{Claim, ClaimDetail, ClaimInput};
+use super::{ClaimPath, ClaimStatus, OwnedClaim, queries, service};
 use crate::auth::AuthenticatedUser;
 use crate::error::ApiResult;
 use crate::state::AppState;
@@ -39,7 +40,9 @@ async fn create_claim(
 #[utoipa::path(tag = "claims", params(ClaimPath), responses((status = OK, body = ClaimDetail)))]
 #[get("/claims/{claim_id}")]
 async fn get_claim(state: Data<AppState>, owned: OwnedClaim) -> ApiResult<Json<ClaimDetail>> {
-    let has_roof_profile = queries::has_roof_profile(&state.pool, owned.claim.id).await?;
+    // An analysis needs the profile, so only a draft can lack it.
+    let has_roof_profile = owned.claim.status != ClaimStatus::Draft
+        || queries::has_roof_profile(&state.pool, owned.claim.id).await?;
     Ok(Json(ClaimDetail { claim: owned.claim, has_roof_profile }))
 }
 

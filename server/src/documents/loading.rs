@@ -1,6 +1,7 @@
 //! Assembles stored rows into estimates and the API's documents.
 
 use estimate::{DocumentContent, Estimate};
+use rust_decimal::Decimal;
 use sqlx::{PgConnection, Result};
 use uuid::Uuid;
 
@@ -11,6 +12,12 @@ use super::reconciliation::{Reconciliation, replace_lines};
 pub struct CheckedEstimate {
     pub estimate: Estimate,
     /// Whether a counter may rest on the estimate: a dropped row would become a false finding.
+    pub is_trusted: bool,
+}
+
+/// What the findings need of a [`CheckedEstimate`].
+pub struct EstimateOverview {
+    pub replacement_cost_value: Option<Decimal>,
     pub is_trusted: bool,
 }
 
@@ -47,6 +54,23 @@ pub async fn load_checked_estimate(
         is_trusted: Reconciliation::new(&estimate, &row).is_trusted(),
         estimate,
     }))
+}
+
+/// Reads the lines only if the parser's own reconciliation does not settle `is_trusted`.
+pub async fn load_estimate_overview(
+    connection: &mut PgConnection,
+    document_id: Uuid,
+) -> Result<Option<EstimateOverview>> {
+    let Some(row) = queries::find_document(&mut *connection, document_id).await? else {
+        return Ok(None);
+    };
+    let Some(DocumentContent::Estimate(parsed)) = row.content.as_deref() else { return Ok(None) };
+    let is_trusted = parsed.is_reconciled && !row.has_corrections
+        || load_checked_estimate(connection, document_id)
+            .await?
+            .is_some_and(|checked| checked.is_trusted);
+    let replacement_cost_value = parsed.summary.replacement_cost_value;
+    Ok(Some(EstimateOverview { replacement_cost_value, is_trusted }))
 }
 
 pub async fn load_document(

@@ -16,7 +16,10 @@ mod service;
 pub use baseline::set_baseline;
 pub use intake::{MAX_PHOTOS_PER_DOCUMENT, receive_document};
 pub use jobs::{register_jobs, register_ocr_jobs};
-pub use loading::{CheckedEstimate, load_baseline, load_checked_estimate, load_estimate};
+pub use loading::{
+    CheckedEstimate, EstimateOverview, load_baseline, load_checked_estimate, load_estimate,
+    load_estimate_overview,
+};
 pub use model::{DocumentSource, ParseStatus};
 pub use parser::ParserOptions;
 pub use queries::find_latest_report;

@@ -37,9 +37,17 @@ impl Language {
             Self::Es => langid!("es"),
         };
         let arguments =
-            arguments.iter().map(|(name, value)| ((*name).into(), value.clone())).collect();
+            arguments.iter().map(|(name, value)| ((*name).into(), borrow_value(value))).collect();
         loader
             .try_lookup_with_args(&identifier, key, &arguments)
             .ok_or_else(|| MissingMessageError { key: key.to_owned(), language: self })
+    }
+}
+
+/// Fluent clones every argument for every message, and a borrowed string needs no allocation.
+fn borrow_value<'a>(value: &'a FluentValue) -> FluentValue<'a> {
+    match value {
+        FluentValue::String(text) => FluentValue::from(&**text),
+        _ => value.clone(),
     }
 }

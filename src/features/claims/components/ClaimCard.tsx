@@ -4,12 +4,12 @@ import { Pressable, View } from 'react-native';
 
 import { NextStep } from './NextStep';
 import { StatusBadge } from './StatusBadge';
-import type { Claim } from '../../../shared/api';
+import type { ClaimSummary } from '../../../shared/api';
 import { formatMoney, joinDetails, splitAddress } from '../../../shared/format';
 import { CARD_CLASS, Text } from '../../../shared/ui';
 import { getClaimAmount } from '../domain/claimAmount';
 
-export function ClaimCard({ claim, onPress }: { claim: Claim; onPress(): void }) {
+export function ClaimCard({ claim, onPress }: { claim: ClaimSummary; onPress(): void }) {
   const { t } = useTranslation('claims');
   const { street, locality } = splitAddress(claim.address);
   const cityAndState = locality.replace(/ [\d-]+$/, '');

@@ -11,7 +11,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Claim } from '../../../shared/api';
+import type { ClaimSummary } from '../../../shared/api';
 import { formatDate, formatMoney } from '../../../shared/format';
 import { Icon, Text } from '../../../shared/ui';
 
@@ -21,7 +21,7 @@ interface Hint {
 }
 
 /** What a claim waits for, on its card. */
-export function NextStep({ claim }: { claim: Claim }) {
+export function NextStep({ claim }: { claim: ClaimSummary }) {
   const { t } = useTranslation('claims');
   const dueAction = findDueAction(claim, t);
   const hint = dueAction ?? findUpcomingStep(claim, t);
@@ -38,7 +38,7 @@ export function NextStep({ claim }: { claim: Claim }) {
   );
 }
 
-function findDueAction(claim: Claim, t: TFunction<'claims'>): Hint | null {
+function findDueAction(claim: ClaimSummary, t: TFunction<'claims'>): Hint | null {
   if (claim.has_unread_reply) {
     return { icon: Mail, text: t('nextStep.newReply') };
   }
@@ -54,7 +54,7 @@ function findDueAction(claim: Claim, t: TFunction<'claims'>): Hint | null {
   return null;
 }
 
-function findUpcomingStep(claim: Claim, t: TFunction<'claims'>): Hint | null {
+function findUpcomingStep(claim: ClaimSummary, t: TFunction<'claims'>): Hint | null {
   if (claim.next_reminder_at) {
     return {
       icon: Bell,

@@ -1,4 +1,4 @@
-import { ClaimStatus, type Claim } from '../../../shared/api';
+import { ClaimStatus, type ClaimSummary } from '../../../shared/api';
 import { containsAllWords } from '../../../shared/format';
 
 export type ClaimFilter = 'all' | 'needsAction' | ClaimStatus;
@@ -9,7 +9,10 @@ export interface FilterOption {
 }
 
 /** Offers only the filters that match a claim, and the selected one. */
-export function listFilterOptions(claims: Claim[], selectedFilter: ClaimFilter): FilterOption[] {
+export function listFilterOptions(
+  claims: ClaimSummary[],
+  selectedFilter: ClaimFilter,
+): FilterOption[] {
   const filters: ClaimFilter[] = ['all', 'needsAction', ...Object.values(ClaimStatus)];
   return filters
     .map(filter => ({
@@ -19,7 +22,7 @@ export function listFilterOptions(claims: Claim[], selectedFilter: ClaimFilter):
     .filter(option => option.claimCount > 0 || option.filter === selectedFilter);
 }
 
-export function matchesFilter(claim: Claim, filter: ClaimFilter): boolean {
+export function matchesFilter(claim: ClaimSummary, filter: ClaimFilter): boolean {
   if (filter === 'needsAction') {
     return (
       claim.has_unread_reply || claim.has_due_followup || claim.next_collection_reminder_at !== null
@@ -28,7 +31,7 @@ export function matchesFilter(claim: Claim, filter: ClaimFilter): boolean {
   return filter === 'all' || claim.status === filter;
 }
 
-export function matchesSearch(claim: Claim, searchText: string): boolean {
+export function matchesSearch(claim: ClaimSummary, searchText: string): boolean {
   const fields = [claim.address, claim.client_name, claim.carrier_name, claim.claim_number];
   return containsAllWords(fields.join(' '), searchText);
 }

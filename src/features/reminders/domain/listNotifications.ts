@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { Claim } from '../../../shared/api';
+import type { ClaimSummary } from '../../../shared/api';
 import { formatMoney, splitAddress } from '../../../shared/format';
 import type { ScheduledNotification } from '../../../shared/services';
 
 /** Returns a local notification for each upcoming reminder of `claim`. */
 export function listNotifications(
-  claim: Claim,
+  claim: ClaimSummary,
   t: TFunction<'reminders'>,
 ): ScheduledNotification[] {
   const values = {
