@@ -11,9 +11,10 @@ export async function createClaim(api: APIRequestContext, input: ClaimInput = {}
   return response.json();
 }
 
-export async function listClaims(api: APIRequestContext) {
+/** Returns every field of each claim, where the list has only a summary. */
+export async function listClaims(api: APIRequestContext): Promise<Claim[]> {
   const list: ClaimList = await (await api.get('claims')).json();
-  return list.claims;
+  return Promise.all(list.claims.map(async ({ id }) => (await api.get(`claims/${id}`)).json()));
 }
 
 /** Loads the app and navigates from the list to a tab of the claim at `STREET`. */
