@@ -2,13 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useComparisonQuery } from './useComparisonQuery';
+import { useEventsQuery } from './useEventsQuery';
 import { useMarkRepliesRead } from './useMarkRepliesRead';
-import {
-  getCollection,
-  listTimelineEvents,
-  type ReceivedMail,
-  type TimelineEvent,
-} from '../../../shared/api';
+import { getCollection, type ReceivedMail, type TimelineEvent } from '../../../shared/api';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useAppNavigation } from '../../../shared/navigation';
 import { invalidateClaim, queryKeys } from '../../../shared/query';
@@ -23,10 +19,7 @@ export function useTimelineScreen() {
   const isOpened = claim.opened_at !== null;
   const [selectedMail, setSelectedMail] = useState<ReceivedMail | null>(null);
 
-  const eventsQuery = useQuery({
-    queryKey: queryKeys.timeline(claim.id),
-    queryFn: () => listTimelineEvents(claim.id),
-  });
+  const eventsQuery = useEventsQuery(claim.id);
   const comparisonQuery = useComparisonQuery(claim);
   const collectionQuery = useQuery({
     queryKey: queryKeys.collection(claim.id),

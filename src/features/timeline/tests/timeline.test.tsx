@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildOpenedClaim } from '../../../../test/builders/claim';
+import { buildOpenedClaim, stubClaims } from '../../../../test/builders/claim';
 import { buildComparison } from '../../../../test/builders/comparison';
 import { listRequestBodies, stubNoResponse, stubResponse } from '../../../../test/mockApi';
 import { pressButton, renderClaimTab, typeInto } from '../../../../test/renderApp';
 import type { Collection, FollowupDraft, TimelineEvent } from '../../../shared/api';
+import { IDLE_POLL_INTERVAL_MS } from '../../../shared/query';
 
 const CLAIM = buildOpenedClaim({ status: 'awaiting_response', sent_at: '2027-01-05T16:00:00Z' });
 const COMPLETED_CLAIM = { ...CLAIM, job_completed_at: '2027-01-09T16:00:00Z' };
@@ -41,6 +42,18 @@ test('a reply opens with its whole text', async () => {
   await pressButton(/Insurer replied/);
 
   expect(screen.getByText(/shows both stories\.$/)).toBeOnTheScreen();
+});
+
+test('a reply that arrives while the timeline is shown updates the claim', async () => {
+  stubResponse('GET', `${PATH}/timeline`, []);
+  await renderClaimTab({ ...CLAIM, status: 'sent' }, 'Timeline');
+  await screen.findByText('Send the counter');
+
+  stubResponse('GET', `${PATH}/timeline`, [REPLY]);
+  stubClaims([CLAIM]);
+
+  const timeout = 2 * IDLE_POLL_INTERVAL_MS;
+  expect(await screen.findByText('Awaiting', {}, { timeout })).toBeOnTheScreen();
 });
 
 test('viewing the timeline marks a new reply as read', async () => {
