@@ -18,7 +18,6 @@ export const filePicker: FilePicker = {
     checkPermission('camera');
     return openFileDialog('image/*', false);
   },
-  openPermissionSettings: async () => {},
 };
 
 export const fileSystem: FileSystem = {

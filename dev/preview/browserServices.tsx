@@ -22,6 +22,7 @@ export const browserServices: AppServices = {
     addEventListener('offline', () => listener(false), controller);
     return () => controller.abort();
   },
+  openPermissionSettings: async () => {},
   filePicker,
   fileSystem,
   sharing: {

@@ -26,11 +26,11 @@ export function createFakeServices() {
       listener(true);
       return () => connectivityListeners.delete(listener);
     },
+    openPermissionSettings: jest.fn(),
     filePicker: {
       pickFiles: jest.fn().mockResolvedValue([]),
       pickPhotos: jest.fn().mockResolvedValue([]),
       takePhoto: jest.fn().mockResolvedValue([]),
-      openPermissionSettings: jest.fn(),
     },
     fileSystem: {
       createFormDataPart: async () => new Blob(),

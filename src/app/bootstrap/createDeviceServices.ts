@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { getLocales } from 'react-native-localize';
+import { openSettings } from 'react-native-permissions';
 
 import { billing } from '../../shared/infrastructure/billing';
 import { filePicker } from '../../shared/infrastructure/filePicker';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     openStorage: createAsyncStorage,
     subscribeToConnectivity: listener =>
       NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    openPermissionSettings: () => openSettings(),
     filePicker,
     fileSystem,
     sharing,

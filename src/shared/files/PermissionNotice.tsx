@@ -12,7 +12,7 @@ interface PermissionNoticeProps {
 
 export function PermissionNotice({ permission, onPickFiles }: PermissionNoticeProps) {
   const { t } = useTranslation();
-  const { filePicker } = useServices();
+  const { openPermissionSettings } = useServices();
   return (
     <>
       <Notice tone="warning" title={t(`permission.${permission}`)} message={t('permission.hint')} />
@@ -25,7 +25,7 @@ export function PermissionNotice({ permission, onPickFiles }: PermissionNoticePr
       <Button
         label={t('permission.openSettings')}
         variant="link"
-        onPress={filePicker.openPermissionSettings}
+        onPress={openPermissionSettings}
       />
     </>
   );

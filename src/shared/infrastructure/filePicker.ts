@@ -12,7 +12,7 @@ import {
   launchImageLibrary,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
-import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import { PermissionDeniedError, type FilePicker, type LocalFile } from '../services';
 
@@ -62,8 +62,6 @@ export const filePicker: FilePicker = {
     }
     return toLocalFiles(await launchCamera(PHOTO_OPTIONS));
   },
-
-  openPermissionSettings: () => openSettings(),
 };
 
 /** A file from a cloud provider has a temporary URI that an upload cannot read. */

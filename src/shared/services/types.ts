@@ -13,6 +13,7 @@ export interface AppServices {
   openStorage(name: string): KeyValueStorage;
   /** Returns a function that unsubscribes. */
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
+  openPermissionSettings(): Promise<void>;
   filePicker: FilePicker;
   fileSystem: FileSystem;
   sharing: Sharing;
@@ -62,7 +63,6 @@ export interface FilePicker {
   pickPhotos(options: { allowsMultiple: boolean }): Promise<LocalFile[]>;
   /** @throws {PermissionDeniedError} */
   takePhoto(): Promise<LocalFile[]>;
-  openPermissionSettings(): Promise<void>;
 }
 
 export interface FileSystem {

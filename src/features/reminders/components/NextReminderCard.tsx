@@ -13,13 +13,13 @@ import {
 /** Says when the follow-up reminder is due, and offers to turn notifications on if they are off. */
 export function NextReminderCard({ dueAt }: { dueAt: string }) {
   const { t } = useTranslation('reminders');
-  const { filePicker } = useServices();
+  const { openPermissionSettings } = useServices();
   const hasPermission = useHasNotificationPermission();
   const requestPermission = useRequestNotificationPermission();
 
   async function enableNotifications() {
     if (!(await requestPermission())) {
-      await filePicker.openPermissionSettings();
+      await openPermissionSettings();
     }
   }
 

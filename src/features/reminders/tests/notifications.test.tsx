@@ -60,12 +60,12 @@ describe('turning notifications on from the timeline', () => {
   });
 
   test('opens the settings of the phone if the permission stays denied', async () => {
-    const { notifications, filePicker } = await renderTimelineWithoutPermission();
+    const { notifications, openPermissionSettings } = await renderTimelineWithoutPermission();
     notifications.requestPermission.mockResolvedValue(false);
 
     await pressButton(/Turn on notifications/);
 
-    await waitFor(() => expect(filePicker.openPermissionSettings).toHaveBeenCalled());
+    await waitFor(() => expect(openPermissionSettings).toHaveBeenCalled());
   });
 });
 
