@@ -24,7 +24,7 @@ const SOURCES = [
     ],
   },
   { key: 'addressDatabase', name: 'National Address Database', links: [] },
-  { key: 'inter', name: 'Inter', links: [] },
+  { key: 'typefaces', name: 'Inter, Noto Emoji', links: [] },
 ] as const;
 
 export function LicensesSheet({ onClose }: { onClose(): void }) {
