@@ -20,6 +20,9 @@ use crate::{
 
 /// Lets a slow client finish an oversized upload and read the 413, instead of a broken pipe.
 const CLIENT_DISCONNECT_TIMEOUT: Duration = Duration::from_secs(30);
+/// Outlasts the idle timeouts of proxies and HTTP clients. If the server closed an idle connection
+/// first, a request sent at that instant would fail.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(120);
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -74,6 +77,7 @@ pub fn create_http_server(
     });
     Ok(server
         .client_disconnect_timeout(CLIENT_DISCONNECT_TIMEOUT)
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .disable_signals()
         .listen(listener)?
         .run())
